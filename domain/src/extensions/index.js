@@ -1,0 +1,28 @@
+import { DomainError, schema } from '../core/index.js';
+
+const DECISIONS_BY_STATUS_AND_ROLE = {
+  pending: { PM: ['reject', 'approve'], SM: ['reject', 'escalate', 'approve'] },
+  escalated: { PM: ['reject', 'approve'], RM: ['reject', 'approve'] },
+};
+
+export const EXTENSION_FIELDS = { proposedDate: schema.date, reason: schema.note };
+
+/** Returns the turn's pending or escalated request. A turn has at most one. */
+export function findOpenRequest({ extensionRequests }) {
+  return extensionRequests.find(({ status }) => status === 'pending' || status === 'escalated');
+}
+
+/** @returns {('approve'|'reject'|'escalate')[]} The decisions that `member` can make on `request`. */
+export function listAllowedDecisions(member, request) {
+  return DECISIONS_BY_STATUS_AND_ROLE[request.status]?.[member.role] ?? [];
+}
+
+export function assertLaterThanReadyDate(turn, proposedDate) {
+  if (proposedDate <= turn.readyDate) {
+    throw new DomainError(
+      'extension_date_not_later',
+      `proposedDate ${proposedDate} is not later than readyDate ${turn.readyDate}`,
+      { field: 'proposedDate' },
+    );
+  }
+}

@@ -1,0 +1,49 @@
+import { excludeDeleted, sortByOrder } from '../core/index.js';
+import { listItemEvidence } from '../punch/index.js';
+
+function listInspections({ inspections }, kind, state) {
+  return excludeDeleted(inspections).filter(
+    (inspection) => inspection.kind === kind && inspection.state === state,
+  );
+}
+
+/** @param {object} turnState @param {'final'|'moveOut'} kind */
+export function listDraftInspections(turnState, kind) {
+  return listInspections(turnState, kind, 'draft');
+}
+
+/** Returns the most recently finished inspection of `kind`, if there is one. */
+export function findLatestInspection(turnState, kind) {
+  return listInspections(turnState, kind, 'finished').sort(
+    (a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt) || b.order - a.order,
+  )[0];
+}
+
+export function listResults({ inspectionResults }, inspectionId) {
+  return sortByOrder(inspectionResults.filter((result) => result.inspectionId === inspectionId));
+}
+
+export function listFailedResults(turnState, inspectionId) {
+  return listResults(turnState, inspectionId).filter(({ result }) => result === 'fail');
+}
+
+/** Returns a result's photos, including those of the earlier result that it was carried over from. */
+export function listResultPhotos(turnState, result) {
+  const sourceResult =
+    result.carriedFromResultId &&
+    turnState.inspectionResults.find(({ id }) => id === result.carriedFromResultId);
+  const carriedPhotos = sourceResult ? listResultPhotos(turnState, sourceResult) : [];
+  return [...carriedPhotos, ...listItemEvidence(turnState, result.id)];
+}
+
+/** @returns {'result'|'photo'|null} What the item lacks before its inspection can be finished. */
+export function getMissingInput(turnState, result) {
+  if (result.result === 'unset') return 'result';
+  const requiresPhoto = result.photoRequired && result.result !== 'na';
+  return requiresPhoto && listResultPhotos(turnState, result).length === 0 ? 'photo' : null;
+}
+
+/** Returns whether "Pass the rest of this area" applies to the item. */
+export function canBulkPass(result) {
+  return result.result === 'unset' && !result.photoRequired;
+}

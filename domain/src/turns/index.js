@@ -1,0 +1,4 @@
+export * from './fields.js';
+export * from './readyGate.js';
+export * from './status.js';
+export * from './units.js';

@@ -1,0 +1,15 @@
+/** Returns a key that is equal for two labels of the same unit: trimmed, letter case ignored. */
+export function getUnitKey({ propertyId, unit }) {
+  return `${propertyId}/${unit.trim().toLowerCase()}`;
+}
+
+/** Returns a key whose string order is the natural order of unit labels: `2` before `10`. */
+export function getUnitSortKey(unit) {
+  return unit.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+}
+
+export function compareUnits(unitA, unitB) {
+  const [keyA, keyB] = [getUnitSortKey(unitA), getUnitSortKey(unitB)];
+  if (keyA === keyB) return 0;
+  return keyA < keyB ? -1 : 1;
+}
