@@ -1,0 +1,70 @@
+import { assertPermission } from '@keyturn/domain';
+import { Router } from 'express';
+import { assertSubscribed, authenticateRequest } from '../auth/authenticateRequest.js';
+import { ApiError } from './ApiError.js';
+import { receiveUpload } from './receiveUpload.js';
+
+/**
+ * @typedef {object} Route One definition serves request validation and the OpenAPI document.
+ * @property {string} operationId
+ * @property {string} summary
+ * @property {'get'|'post'|'patch'|'delete'} method
+ * @property {string} path An Express path.
+ * @property {'none'|'optional'} [authentication] A bearer token is required by default.
+ * @property {string} [permission] The domain permission that the member's role needs.
+ * @property {boolean} [requiresSubscription] Responds 402 in a lapsed workspace.
+ * @property {import('zod').ZodObject} [params]
+ * @property {import('zod').ZodObject} [query]
+ * @property {import('zod').ZodType} [body]
+ * @property {{field: string, maxBytes: number}} [upload] Accepts a multipart body with one file.
+ * @property {import('zod').ZodType} [response] Schema of the JSON value that `handle` returns.
+ * @property {string} [responseType] Media type of a response that `handle` sends itself. With
+ *   neither `response` nor `responseType`, the status is 204.
+ * @property {(input: {auth, params, query, body, file, request, response}, services: object) => unknown} handle
+ */
+
+function parseInput(schema, value) {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(value ?? {});
+  if (!error) return data;
+  const [issue] = error.issues;
+  const field = issue.path.join('.');
+  throw new ApiError('invalid_request', `Invalid ${field || 'input'}: ${issue.message}`, {
+    field,
+    limit: issue.maximum ?? issue.minimum,
+  });
+}
+
+async function authorizeRequest(route, request, services) {
+  if (route.authentication === 'none') return null;
+  if (route.authentication === 'optional' && !request.headers.authorization) return null;
+  const auth = await authenticateRequest(request, services);
+  if (route.permission) assertPermission(auth.member, route.permission);
+  if (route.requiresSubscription) assertSubscribed(auth.workspace, services.clock.getNow());
+  return auth;
+}
+
+function createHandler(route, services) {
+  return async (request, response) => {
+    const auth = await authorizeRequest(route, request, services);
+    const params = parseInput(route.params, request.params);
+    const query = parseInput(route.query, request.query);
+    const file = route.upload && (await receiveUpload(request, response, route.upload));
+    const body = parseInput(route.body, request.body);
+
+    const result = await route.handle(
+      { auth, params, query, body, file, request, response },
+      services,
+    );
+
+    if (route.response) response.set('Cache-Control', 'no-store').json(result);
+    else if (!route.responseType) response.status(204).end();
+  };
+}
+
+/** @param {Route[]} routes @param {object} services */
+export function createRouter(routes, services) {
+  const router = Router();
+  for (const route of routes) router[route.method](route.path, createHandler(route, services));
+  return router;
+}

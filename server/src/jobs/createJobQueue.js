@@ -1,0 +1,59 @@
+import PgBoss from 'pg-boss';
+
+/**
+ * @typedef {object} Job
+ * @property {string} name
+ * @property {string} [cron] Runs the job on this schedule, once across all processes.
+ * @property {{retryLimit: number, retryDelay: number, retryBackoff?: boolean}} [retryOptions]
+ *   `retryDelay` is in seconds.
+ * @property {(services: object, data: object) => Promise<unknown>} run
+ */
+
+/** Installs the pg-boss schema and one queue for each job. */
+export async function migrateJobQueue(databaseUrl, jobs) {
+  const boss = new PgBoss({ connectionString: databaseUrl, supervise: false, schedule: false });
+  await boss.start();
+  for (const { name, retryOptions } of jobs) {
+    await boss.createQueue(name);
+    await boss.updateQueue(name, { name, ...retryOptions });
+  }
+  await boss.stop({ graceful: false });
+}
+
+function adaptTransaction(transaction) {
+  return { executeSql: (text, values) => transaction.raw(text).options({ values }) };
+}
+
+export function createJobQueue({ databaseUrl }, logger) {
+  const boss = new PgBoss({ connectionString: databaseUrl, max: 2, migrate: false });
+  boss.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+
+  async function runJob(job, services, data) {
+    try {
+      await job.run(services, data);
+    } catch (error) {
+      logger.error({ err: error, job: job.name }, 'Job failed');
+      throw error;
+    }
+  }
+
+  return {
+    /** Starts the workers and schedules. @param {Job[]} jobs @param {object} services */
+    async start(jobs, services) {
+      await boss.start();
+      for (const job of jobs) {
+        await boss.work(job.name, { pollingIntervalSeconds: job.cron ? 30 : 0.5 }, ([{ data }]) =>
+          runJob(job, services, data),
+        );
+        if (job.cron) await boss.schedule(job.name, job.cron);
+      }
+    },
+
+    /** Enqueues a job. With a Knex `transaction`, the job exists only if that transaction commits. */
+    enqueueJob(name, data, transaction) {
+      return boss.send(name, data, transaction ? { db: adaptTransaction(transaction) } : {});
+    },
+
+    stop: () => boss.stop({ graceful: true, timeout: 10_000 }),
+  };
+}

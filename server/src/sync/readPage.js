@@ -1,0 +1,88 @@
+import { isPropertyScopedRole, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
+import { runPrepared } from '../database/runPrepared.js';
+import { selectCollection } from './tables.js';
+
+/** A summary has no child rows, so a page holds this many of them for each full turn. */
+const SUMMARIES_PER_FULL_TURN = 40;
+
+const changedRowColumns = ['workspaces', 'members', 'invites', 'templateItems', 'vendors'].map(
+  (collection) => selectCollection(collection, 'version > $version'),
+);
+const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
+  selectCollection(collection, 'turn_id = any(array(select id from page where not is_summary))'),
+);
+
+// One statement, so that the rows and the head commit come from one snapshot. The role conditions
+// only skip rows early; the domain's visibility functions decide what is sent.
+const READ_PAGE_SQL = `
+  with head as (
+    select version, commit_id from workspace_versions where workspace_id = $workspaceId
+  ), candidates as (
+    select id, version,
+      closed_at is not null
+        and version <= coalesce($summaryVersion, (select version from head)) as is_summary
+    from turns
+    where workspace_id = $workspaceId
+      and (version, id) > ($turnVersion, $turnId)
+      and ($propertyIds::text[] is null or property_id = any($propertyIds))
+      and ($vendorId::text is null or id in (
+        select turn_id from vendor_assignments
+        where workspace_id = $workspaceId and vendor_id = $vendorId
+      ))
+    order by version, id
+    limit $candidateLimit + 1
+  ), page as (
+    select * from (
+      select *, count(*) filter (where not is_summary) over (order by version, id) as full_count
+      from candidates
+    ) counted
+    where full_count <= $pageSize
+    order by version, id
+    limit $candidateLimit
+  )
+  select
+    head.version, head.commit_id as "commitId",
+    (select commit_id from workspace_commits
+      where workspace_id = $workspaceId and version = $version) as "cursorCommitId",
+    (select count(*) from candidates) > (select count(*) from page) as "hasMore",
+    (select json_build_object('turnVersion', version, 'turnId', id) from page
+      order by version desc, id desc limit 1) as "lastTurn",
+    array(select id from page where is_summary) as "summaryTurnIds",
+    array(
+      select distinct turns.property_id from vendor_assignments assignment
+      join turns on (turns.workspace_id, turns.id) = (assignment.workspace_id, assignment.turn_id)
+      where assignment.workspace_id = $workspaceId and vendor_id = $vendorId and not deleted
+    ) as "vendorPropertyIds",
+    ${changedRowColumns.join(', ')},
+    ${selectCollection('properties', '(version > $version or $vendorId is not null)')},
+    ${selectCollection('notifications', 'version > $version and member_id = $memberId')},
+    ${selectCollection('turns', 'id = any(array(select id from page)) order by version, id')},
+    ${childRowColumns.join(', ')}
+  from head`;
+
+/**
+ * Reads the unfiltered rows of the page that follows `cursor`.
+ * @param {import('knex').Knex} database
+ * @param {{member: object, cursor: object|null, pageSize: number}} request `cursor` is `null` for a
+ *   first pull. `pageSize` counts full turns.
+ * @returns {Promise<object|undefined>} `undefined` when the workspace no longer exists.
+ */
+export async function readPage(database, { member, cursor, pageSize }) {
+  const version = cursor?.version ?? 0;
+  const firstPagePosition = {
+    turnVersion: version + 1,
+    turnId: '',
+    summaryVersion: cursor ? 0 : null,
+  };
+  const [page] = await runPrepared(database, READ_PAGE_SQL, {
+    ...(cursor?.page ?? firstPagePosition),
+    version,
+    pageSize,
+    candidateLimit: pageSize * SUMMARIES_PER_FULL_TURN,
+    workspaceId: member.workspaceId,
+    memberId: member.id,
+    propertyIds: isPropertyScopedRole(member.role) ? member.propertyIds : null,
+    vendorId: member.vendorId,
+  });
+  return page;
+}
