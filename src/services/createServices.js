@@ -1,0 +1,75 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { createStore, subscribeToSelector } from '../store';
+import { clockTicked } from '../store/slices/clockSlice';
+import { preferencesChanged, selectPreferences } from '../store/slices/preferencesSlice';
+import { createHttpClient } from './api/createHttpClient';
+import { createId } from './createId';
+import { loadPreferences, savePreferences } from './preferenceStorage';
+import { createSessionManager } from './session/createSessionManager';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+const clock = { getNow: () => new Date().toISOString() };
+
+function watchDevice({ apiUrl, store, sessionManager }) {
+  const updateClock = () => store.dispatch(clockTicked(clock.getNow()));
+  const clockInterval = setInterval(updateClock, CLOCK_INTERVAL_MS);
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    updateClock();
+    sessionManager.getSync()?.setForeground(appState === 'active');
+  });
+
+  // By default NetInfo probes a third party's address.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.status === 200,
+  });
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    sessionManager.getSync()?.setConnected(isConnected !== false);
+  });
+
+  return function stopWatching() {
+    clearInterval(clockInterval);
+    appStateSubscription.remove();
+    unsubscribeFromNetwork();
+  };
+}
+
+/** Builds the app's long-lived objects from the adapters of `createApp`. Screens get them from `useServices`. */
+export function createServices(adapters) {
+  const { apiUrl, secureStore, databaseDriver, photoFiles } = adapters;
+  const store = createStore();
+  const sendPublicRequest = createHttpClient(adapters);
+  const sessionManager = createSessionManager({
+    store,
+    sendPublicRequest,
+    secureStore,
+    databaseDriver,
+    photoFiles,
+    clock,
+    createId,
+  });
+  const pushGateway = adapters.createPushGateway({
+    store,
+    sendRequest: sessionManager.sendRequest,
+  });
+  let cleanupFunctions = [];
+
+  async function start() {
+    store.dispatch(preferencesChanged(await loadPreferences()));
+    cleanupFunctions = [
+      subscribeToSelector(store, selectPreferences, savePreferences),
+      watchDevice({ apiUrl, store, sessionManager }),
+    ];
+    await sessionManager.restoreSession();
+  }
+
+  function stop() {
+    for (const cleanUp of cleanupFunctions.splice(0)) cleanUp();
+    return sessionManager.close();
+  }
+
+  return { ...adapters, store, clock, sendPublicRequest, sessionManager, pushGateway, start, stop };
+}

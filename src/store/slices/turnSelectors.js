@@ -1,0 +1,15 @@
+import { isTurnClosed } from '@keyturn/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { getTurnState, listTurnStates } from '../../services/sync/projection';
+
+const selectProjection = (state) => state.replica.projection;
+
+/** Returns one turn with all its rows, or `undefined`. The cost is independent of the number of turns. */
+export const selectTurnState = (state, turnId) => getTurnState(selectProjection(state), turnId);
+
+/** All turns, in no particular order. A closed turn with `turn.isSummary` has no child rows yet. */
+export const selectTurnStates = createSelector([selectProjection], listTurnStates);
+
+export const selectActiveTurnStates = createSelector([selectTurnStates], (turnStates) =>
+  turnStates.filter(({ turn }) => !isTurnClosed(turn)),
+);
