@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A tappable tinted figure. Passing `isSelected` makes it a toggle. */
+export function StatTile({ value, label, icon, tone, isSelected, onPress }) {
+  const { tint, text } = useTheme().tones[tone];
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      label={`${label}: ${value}`}
+      aria-checked={isSelected}
+      style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? text : tint }]}
+      onPress={onPress}
+    >
+      <View style={styles.valueRow}>
+        <Text variant="title" color={tone} maxFontSizeMultiplier={1.3}>
+          {value}
+        </Text>
+        <Icon name={icon} size={20} color={tone} />
+      </View>
+      <Text variant="secondaryStrong" color={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function StatTileRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.small },
+  tile: {
+    flex: 1,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.small,
+    borderWidth: 2,
+    borderRadius: RADII.card,
+  },
+  valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
