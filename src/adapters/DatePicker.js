@@ -1,0 +1,49 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button, Sheet } from '../components/common';
+import { useTheme } from '../theme';
+
+function formatCalendarDate(date) {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+function AndroidDatePicker({ value, onSelect, onClose }) {
+  return (
+    <DateTimePicker
+      value={dayjs(value).toDate()}
+      onValueChange={(_event, date) => onSelect(formatCalendarDate(date))}
+      onDismiss={onClose}
+    />
+  );
+}
+
+function IosDatePicker({ title, value, onSelect, onClose }) {
+  const { t, i18n } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const [date, setDate] = useState(() => dayjs(value).toDate());
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      actions={
+        <Button label={t('common:done')} onPress={() => onSelect(formatCalendarDate(date))} />
+      }
+    >
+      <DateTimePicker
+        display="inline"
+        value={date}
+        locale={i18n.language}
+        themeVariant={scheme}
+        accentColor={colors.action}
+        style={{ alignSelf: 'center' }}
+        onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+      />
+    </Sheet>
+  );
+}
+
+/** The system's date picker, open while mounted. `value` and the argument of `onSelect` are `YYYY-MM-DD` dates. */
+export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;

@@ -1,0 +1,22 @@
+import { createPushGateway } from './createPushGateway';
+import { databaseDriver } from './databaseDriver';
+import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
+import { fileSharing } from './fileSharing';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
+import { printer } from './printer';
+import { secureStore } from './secureStore';
+
+/** The phone's implementation of everything that `createApp` receives, apart from `apiUrl`. */
+export const nativeAdapters = {
+  createPushGateway,
+  databaseDriver,
+  DatePicker,
+  filePicker,
+  fileSharing,
+  photoFiles,
+  photoPicker,
+  printer,
+  secureStore,
+};

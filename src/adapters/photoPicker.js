@@ -1,0 +1,50 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const LONG_EDGE = 1600;
+const JPEG_QUALITY = 0.8;
+const LIBRARY_SELECTION_LIMIT = 10;
+
+/** Re-encodes every photo, because iOS library photos can be HEIC, which the server cannot decode. */
+async function encodeJpeg({ uri }) {
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const scale = Math.min(1, LONG_EDGE / Math.max(original.width, original.height));
+  const resized = await ImageManipulator.manipulate(uri)
+    .resize({
+      width: Math.round(original.width * scale),
+      height: Math.round(original.height * scale),
+    })
+    .renderAsync();
+  const file = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  original.release();
+  resized.release();
+  return file.uri;
+}
+
+async function encodeAssets(pickerResult) {
+  const photoUris = [];
+  for (const asset of pickerResult?.assets ?? []) photoUris.push(await encodeJpeg(asset));
+  return { isDenied: false, photoUris };
+}
+
+/** Each function resolves to `{isDenied, photoUris}`. `photoUris` is empty when the user cancels. */
+export const photoPicker = {
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return { isDenied: true, photoUris: [] };
+    return encodeAssets(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  },
+
+  /** The system's photo picker needs no permission. */
+  async choosePhotos() {
+    const options = {
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      selectionLimit: LIBRARY_SELECTION_LIMIT,
+    };
+    return encodeAssets(await ImagePicker.launchImageLibraryAsync(options));
+  },
+
+  /** Returns the result of a picker that was open when Android killed the app. */
+  recoverPhotos: async () => encodeAssets(await ImagePicker.getPendingResultAsync()),
+};

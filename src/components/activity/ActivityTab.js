@@ -1,0 +1,5 @@
+import { ScreenBody } from '../common';
+
+export function ActivityTab({ primaryAction }) {
+  return <ScreenBody actions={primaryAction} />;
+}

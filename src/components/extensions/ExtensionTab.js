@@ -1,0 +1,5 @@
+import { ScreenBody } from '../common';
+
+export function ExtensionTab({ primaryAction }) {
+  return <ScreenBody actions={primaryAction} />;
+}

@@ -1,0 +1,5 @@
+import { ScreenBody } from '../common';
+
+export function PunchTab({ primaryAction }) {
+  return <ScreenBody actions={primaryAction} />;
+}

@@ -1,0 +1,5 @@
+import { ScreenBody } from '../common';
+
+export function VendorsTab({ primaryAction }) {
+  return <ScreenBody actions={primaryAction} />;
+}

@@ -1,0 +1,67 @@
+import { hasPermission } from '@keyturn/domain';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { HasTabBarContext, TabBar } from '../components/common';
+import { useNotificationToasts } from '../components/inbox/useNotificationToasts';
+import { useCaptureRecovery } from '../components/photos/useCaptureRecovery';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { BoardScreen } from '../screens/board/BoardScreen';
+import { InspectionsScreen } from '../screens/inspections/InspectionsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MyTasksScreen } from '../screens/tasks/MyTasksScreen';
+import { selectTaskCount } from '../store/slices/taskSelectors';
+import { selectMember } from '../store/slices/workspaceSelectors';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Board', icon: 'grid', component: BoardScreen },
+  { name: 'MyTasks', icon: 'checkbox', component: MyTasksScreen },
+  {
+    name: 'Inspections',
+    icon: 'clipboard',
+    component: InspectionsScreen,
+    permission: 'viewTurnDetails',
+  },
+  { name: 'Settings', icon: 'settings', component: SettingsScreen },
+];
+
+function ThumbBar({ state, navigation }) {
+  const { t } = useTranslation();
+  const taskCount = useFocusedSelector(selectTaskCount);
+  const tabs = TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => ({
+    name,
+    icon,
+    label: t(`common:tabs.${name}`),
+    count: name === 'MyTasks' ? taskCount : undefined,
+  }));
+  return (
+    <TabBar
+      tabs={tabs}
+      selectedName={state.routes[state.index].name}
+      onSelect={(name) => navigation.navigate(name)}
+    />
+  );
+}
+
+export function MainTabs() {
+  const member = useSelector(selectMember);
+  useNotificationToasts();
+  useCaptureRecovery();
+
+  return (
+    <HasTabBarContext value>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <ThumbBar {...props} />}
+      >
+        {TABS.filter(({ permission }) => !permission || hasPermission(member, permission)).map(
+          ({ name, component }) => (
+            <Tabs.Screen key={name} name={name} component={component} />
+          ),
+        )}
+      </Tabs.Navigator>
+    </HasTabBarContext>
+  );
+}
