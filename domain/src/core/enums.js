@@ -54,3 +54,5 @@ export const NOTIFICATION_TYPES = [
   'extensionDecided',
   'lateInspectionFailed',
 ];
+
+export const SUBSCRIPTION_PRODUCT_IDS = { monthly: 'keyturn_monthly', yearly: 'keyturn_yearly' };
