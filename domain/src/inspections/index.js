@@ -47,3 +47,25 @@ export function getMissingInput(turnState, result) {
 export function canBulkPass(result) {
   return result.result === 'unset' && !result.photoRequired;
 }
+
+/** @returns {{pass: number, fail: number, na: number, unset: number}} */
+export function countResults(results) {
+  const counts = { pass: 0, fail: 0, na: 0, unset: 0 };
+  for (const { result } of results) counts[result] += 1;
+  return counts;
+}
+
+/**
+ * Returns what comes next for the turn's inspection of `kind`, and the inspection that it applies
+ * to. A move-out inspection records a past condition, so it is never re-checked.
+ * @returns {{step: 'start'|'continue'|'recheck'|'review', inspection?: object}}
+ */
+export function getNextInspectionStep(turnState, kind) {
+  const [draft] = sortByOrder(listDraftInspections(turnState, kind));
+  if (draft) return { step: 'continue', inspection: draft };
+
+  const inspection = findLatestInspection(turnState, kind);
+  if (!inspection) return { step: 'start' };
+  const needsRecheck = kind === 'final' && listFailedResults(turnState, inspection.id).length > 0;
+  return { step: needsRecheck ? 'recheck' : 'review', inspection };
+}
