@@ -1,5 +1,4 @@
 import {
-  DomainError,
   findRow,
   getMutationTurnId,
   isTurnClosed,
@@ -32,6 +31,13 @@ export function createDraft(projection) {
   return { ...projection, pendingTurnStates: new Map(projection.pendingTurnStates) };
 }
 
+function omitOthersNotifications({ notifications = [], ...changes }, member) {
+  return {
+    ...changes,
+    notifications: notifications.filter(({ memberId }) => memberId === member.id),
+  };
+}
+
 /**
  * Runs `mutation` on `draft`, modifies `draft` and returns the changed rows. Throws `DomainError`.
  * @param {Projection} draft
@@ -48,11 +54,10 @@ export function applyMutation(draft, mutation, sessionMember) {
       ),
   };
   const actor = findRow(draft.workspaceState.members, sessionMember.id) ?? sessionMember;
-  // Notifications are addressed to other members, so the phone drops them.
-  const changes = {
-    ...runMutation(mutation, reader, { actor, occurredAt: mutation.createdAt }),
-    notifications: [],
-  };
+  const changes = omitOthersNotifications(
+    runMutation(mutation, reader, { actor, occurredAt: mutation.createdAt }),
+    actor,
+  );
 
   draft.workspaceState = mergeWorkspaceChanges(draft.workspaceState, changes);
   const turnId = getMutationTurnId(mutation);
@@ -61,7 +66,7 @@ export function applyMutation(draft, mutation, sessionMember) {
   return changes;
 }
 
-/** Replays the outbox. An entry that no longer applies is skipped, since only the server rejects one. */
+/** Returns the confirmed rows with the queued and acknowledged entries applied. Never throws. */
 export function replayOutbox(confirmedState, outbox, sessionMember) {
   const draft = {
     workspaceState: confirmedState.workspaceState,
@@ -71,8 +76,9 @@ export function replayOutbox(confirmedState, outbox, sessionMember) {
   for (const entry of outbox.filter(({ status }) => status !== 'rejected')) {
     try {
       applyMutation(draft, entry, sessionMember);
-    } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
+    } catch {
+      // The entry stays queued, since only the server rejects one. Rethrowing even an unexpected
+      // error would fail every later pull and every start of the app.
     }
   }
   return draft;
