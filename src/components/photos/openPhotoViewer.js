@@ -1,0 +1,10 @@
+import { navigationRef } from '../../navigation/navigationRef';
+
+/** Opens `photos` (evidence rows of one turn) full screen. Also works from a sheet, which has no navigation context. */
+export function openPhotoViewer(turnId, photos, initialIndex = 0) {
+  navigationRef.navigate('PhotoViewer', {
+    turnId,
+    evidenceIds: photos.map(({ id }) => id),
+    initialIndex,
+  });
+}

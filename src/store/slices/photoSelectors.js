@@ -1,0 +1,31 @@
+import { selectNow } from './clockSlice';
+import { selectPhotoUpload } from './outboxSelectors';
+import { selectSession } from './sessionSlice';
+import { selectIsOffline, selectUploadingEvidenceId } from './syncSlice';
+
+const INCOMPLETE_STATES_BY_SEVERITY = ['tooLarge', 'rejected', 'retrying', 'uploading', 'pending'];
+
+function selectPhotoState(state, evidence) {
+  const upload = selectPhotoUpload(state, evidence.id);
+  if (evidence.uploadState === 'uploaded' || upload?.status === 'uploaded') return 'uploaded';
+  if (upload?.status === 'rejected')
+    return upload.errorCode === 'payload_too_large' ? 'tooLarge' : 'rejected';
+  if (selectUploadingEvidenceId(state) === evidence.id) return 'uploading';
+  return upload?.errorCode && !selectIsOffline(state) ? 'retrying' : 'pending';
+}
+
+/**
+ * Returns the most severe upload state of `photos`. A photo that is queued on another phone is `pending`.
+ * @param {object} state
+ * @param {{id: string, uploadState?: string}[]} photos Evidence rows of type `photo`.
+ * @returns {'tooLarge'|'rejected'|'retrying'|'uploading'|'pending'|'uploaded'}
+ */
+export function selectUploadState(state, photos) {
+  const photoStates = photos.map((evidence) => selectPhotoState(state, evidence));
+  return INCOMPLETE_STATES_BY_SEVERITY.find((name) => photoStates.includes(name)) ?? 'uploaded';
+}
+
+/** Changes when a failed download is worth retrying: on a token refresh, a reconnect and a clock tick. */
+export function selectDownloadRetryKey(state) {
+  return [selectSession(state).accessToken, selectIsOffline(state), selectNow(state)].join();
+}
