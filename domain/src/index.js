@@ -1,6 +1,7 @@
 export * from './access/index.js';
 export * from './core/index.js';
 export * from './extensions/index.js';
+export * from './imports/index.js';
 export * from './inspections/index.js';
 export * from './properties/index.js';
 export * from './punch/index.js';

@@ -1,6 +1,7 @@
 import { assertPermission, canSeeTurn } from './access/index.js';
 import { DomainError, schema } from './core/index.js';
 import { extensionMutations } from './extensions/mutations.js';
+import { importMutations } from './imports/mutations.js';
 import { inspectionMutations } from './inspections/mutations.js';
 import { inspectionResultMutations } from './inspections/resultMutations.js';
 import { notificationMutations } from './notifications/mutations.js';
@@ -23,6 +24,7 @@ const DEFINITIONS_BY_TYPE = new Map(
     ...vendorDirectoryMutations,
     ...notificationMutations,
     ...turnMutations,
+    ...importMutations,
     ...phaseMutations,
     ...punchMutations,
     ...assignmentMutations,

@@ -1,0 +1,17 @@
+export const TURN_DATE_FIELDS = ['moveOutDate', 'readyDate', 'moveInDate'];
+
+/** The date columns of a file. `noticeDate` supplies the move-out of a row that has none. */
+export const IMPORT_DATE_FIELDS = [...TURN_DATE_FIELDS, 'noticeDate'];
+
+/** The keys of a column mapping. Each value is a zero-based column index, or `null`. */
+export const IMPORT_FIELDS = ['unit', 'property', ...IMPORT_DATE_FIELDS];
+
+export const DATE_ORDERS = ['monthFirst', 'dayFirst'];
+
+/** Returns whether an approved request or a manager's edit has postponed the turn's ready date. */
+export function isReadyDateExtended({ turn, extensionRequests }) {
+  return (
+    turn.readyDate > turn.originalReadyDate ||
+    extensionRequests.some((request) => request.status === 'approved')
+  );
+}
