@@ -1,0 +1,36 @@
+/** @typedef {string|number|boolean|Date|null|undefined} Cell */
+
+// Exporters write `="04"` or `'04` so that a spreadsheet keeps the leading zero.
+const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(.*)$/;
+const PLAIN_TEXT_PATTERN = /^[\w/-]*$/;
+
+/** Returns the cell's text without padding, invisible characters or a text marker. */
+export function getCellText(cell) {
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
+  const text = String(cell ?? '').trim();
+  if (PLAIN_TEXT_PATTERN.test(text)) return text;
+  return text
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .replace(TEXT_MARKER_PATTERN, '$1$2')
+    .trim();
+}
+
+export function listFilledTexts(cells) {
+  return cells.map(getCellText).filter((text) => text !== '');
+}
+
+/** Caches `readCell` by cell value. Dates and property names repeat throughout a file. */
+export function memoizeByCell(readCell) {
+  const resultsByCell = new Map();
+  return (cell) => {
+    let result = resultsByCell.get(cell);
+    if (result === undefined) {
+      result = readCell(cell);
+      resultsByCell.set(cell, result);
+    }
+    return result;
+  };
+}

@@ -1,0 +1,94 @@
+import { isCalendarDate } from '@keyturn/domain';
+import { getCellText } from './cells.js';
+
+const MAX_DATE_LENGTH = 60;
+const MONTH_NAMES = [
+  ['january', 'enero'],
+  ['february', 'febrero'],
+  ['march', 'marzo'],
+  ['april', 'abril'],
+  ['may', 'mayo'],
+  ['june', 'junio'],
+  ['july', 'julio'],
+  ['august', 'agosto'],
+  ['september', 'septiembre'],
+  ['october', 'octubre'],
+  ['november', 'noviembre'],
+  ['december', 'diciembre'],
+];
+
+const BLANK_PATTERN = /^(?:[-/ ]*|#?n\/?a|none|null)$/;
+const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const TIME_PATTERN = /,?[ t]\d{1,2}:\d\d[\d:.]* ?(?:[ap]\.? ?m\.?)? ?(?:z|[+-]\d\d:?\d\d)?$/;
+const NUMERIC_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
+const UNAMBIGUOUS_PATTERNS = [
+  /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/,
+  /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)$/,
+  /^(?<day>\d{1,2})(?:st|nd|rd|th| de)?[-/. ]*(?<month>[a-z]{3,})(?: de)?[-/., ]*(?<year>\d{4}|\d\d)$/,
+  /^(?<month>[a-z]{3,})[-/. ]+(?<day>\d{1,2})(?:st|nd|rd|th)?[-/, ]+(?<year>\d{4}|\d\d)$/,
+];
+
+function getMonthNumber(month) {
+  if (/^\d/.test(month)) return Number(month);
+  return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(month))) + 1;
+}
+
+function buildDate({ year, month, day }) {
+  const date = [
+    year.padStart(4, '20'),
+    String(getMonthNumber(month)).padStart(2, '0'),
+    day.padStart(2, '0'),
+  ].join('-');
+  return isCalendarDate(date) ? date : null;
+}
+
+/**
+ * Returns the cell's `YYYY-MM-DD` date under each date order, or `null` where it is no date.
+ * @returns {{isBlank: boolean, monthFirst: string|null, dayFirst: string|null}}
+ */
+export function parseDateCell(cell) {
+  const cellText = getCellText(cell).toLowerCase();
+  const isBlank = BLANK_PATTERN.test(cellText);
+  if (isBlank || cellText.length > MAX_DATE_LENGTH) {
+    return { isBlank, monthFirst: null, dayFirst: null };
+  }
+
+  const text = cellText.replace(WEEKDAY_PATTERN, '').replace(TIME_PATTERN, '');
+  const numericMatch = NUMERIC_PATTERN.exec(text);
+  if (numericMatch) {
+    const [, firstPart, secondPart, year] = numericMatch;
+    return {
+      isBlank,
+      monthFirst: buildDate({ year, month: firstPart, day: secondPart }),
+      dayFirst: buildDate({ year, month: secondPart, day: firstPart }),
+    };
+  }
+
+  const pattern = UNAMBIGUOUS_PATTERNS.find((candidate) => candidate.test(text));
+  const date = pattern ? buildDate(pattern.exec(text).groups) : null;
+  return { isBlank, monthFirst: date, dayFirst: date };
+}
+
+export function isDateCell(cell) {
+  if (!cell || !/\d/.test(cell)) return false;
+  const { monthFirst, dayFirst } = parseDateCell(cell);
+  return Boolean(monthFirst ?? dayFirst);
+}
+
+/**
+ * Returns the order that a file's dates prove. When they prove neither order, or both, the result
+ * is `assumedOrder`.
+ * @param {ReturnType<typeof parseDateCell>[]} parsedDates
+ * @param {'monthFirst'|'dayFirst'} [assumedOrder]
+ */
+export function decideDateOrder(parsedDates, assumedOrder = 'monthFirst') {
+  const needsMonthFirst = parsedDates.some(({ monthFirst, dayFirst }) => monthFirst && !dayFirst);
+  const needsDayFirst = parsedDates.some(({ monthFirst, dayFirst }) => dayFirst && !monthFirst);
+  if (needsMonthFirst !== needsDayFirst) {
+    return { dateOrder: needsDayFirst ? 'dayFirst' : 'monthFirst', isDateOrderAssumed: false };
+  }
+  return {
+    dateOrder: assumedOrder,
+    isDateOrderAssumed: parsedDates.some(({ monthFirst, dayFirst }) => monthFirst !== dayFirst),
+  };
+}

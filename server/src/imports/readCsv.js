@@ -1,0 +1,48 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { DomainError } from '@keyturn/domain';
+import Papa from 'papaparse';
+import { findHeader } from './findHeader.js';
+import { createRowLimitError, HEADER_SEARCH_ROW_COUNT, MAX_SHEET_ROW_COUNT } from './limits.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 32 * 1024;
+
+function parseRows(text, delimiter, maxRowCount) {
+  // The parser recognizes an opening quote only directly after the delimiter.
+  const unpaddedText = text.replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`);
+  // Fast mode splits the whole text into lines before it applies `preview`.
+  return Papa.parse(unpaddedText, {
+    delimiter,
+    newline: '\n',
+    preview: maxRowCount,
+    fastMode: false,
+  });
+}
+
+/** Title rows mislead the parser's own guess, so this picks the delimiter that yields a header. */
+function chooseDelimiter(sample) {
+  const scores = DELIMITERS.map((delimiter) => {
+    if (!sample.includes(delimiter)) return 0;
+    return findHeader(parseRows(sample, delimiter, 2 * HEADER_SEARCH_ROW_COUNT).data)?.score ?? 0;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+/** Returns the rows of delimited text in UTF-8, or in UTF-16 with a byte order mark. */
+export function readCsv(bytes) {
+  const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if (sample.includes('\0') || sample.startsWith('%PDF') || /^\s*<[!?a-z]/i.test(sample)) {
+    throw new DomainError('import_unsupported_format', 'The file is neither CSV text nor XLSX');
+  }
+
+  const { data, errors, meta } = parseRows(text, chooseDelimiter(sample), MAX_SHEET_ROW_COUNT);
+  if (errors.length > 0) {
+    const rowNumber = errors[0].row + 1;
+    throw new DomainError('import_unbalanced_quote', `Row ${rowNumber}: ${errors[0].message}`, {
+      rowNumber,
+    });
+  }
+  if (meta.truncated && /\w/.test(text.slice(meta.cursor))) throw createRowLimitError();
+  return data;
+}

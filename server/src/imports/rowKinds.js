@@ -1,0 +1,27 @@
+import { getCellText, listFilledTexts } from './cells.js';
+
+const TOTAL_PATTERN = /^(?:grand |sub[- ]?)?total(?:s|es)?\b|\b(?:sub)?totals?:?$/i;
+const COUNT_PATTERN = /^[\d,]+ (?:units?|records?|rows?|unidades)$/i;
+const FOOTER_PATTERN = /^(?:printed|generated|exported|created|page|report|source|notes?)\b|:$/i;
+const WORD_PATTERN = /\p{L}{4}/u;
+
+/** Returns whether the text in the unit column labels a total or a footer. */
+export function isSummaryLabel(unit) {
+  if (!WORD_PATTERN.test(unit)) return false;
+  return [TOTAL_PATTERN, COUNT_PATTERN, FOOTER_PATTERN].some((pattern) => pattern.test(unit));
+}
+
+function isRepeatedHeader(cells, columns) {
+  const texts = cells.map(getCellText);
+  return (
+    texts.some((text) => WORD_PATTERN.test(text)) &&
+    columns.every((name, index) => name.includes(texts[index] ?? ''))
+  );
+}
+
+/** Returns whether a row without any date is a section title, a total or a repeated header. */
+export function isLayoutRow(cells, unit, columns) {
+  const texts = listFilledTexts(cells);
+  const isSectionTitle = texts.length === 1 && WORD_PATTERN.test(unit);
+  return isSectionTitle || TOTAL_PATTERN.test(texts[0]) || isRepeatedHeader(cells, columns);
+}
