@@ -1,1 +1,5 @@
-export const turnRoutes = [];
+import { TurnDetailScreen } from './TurnDetailScreen';
+
+export const turnRoutes = [
+  { name: 'TurnDetail', component: TurnDetailScreen, permission: 'viewTurnDetails' },
+];

@@ -1,0 +1,40 @@
+import { DomainError, getUnitKey } from '@keyturn/domain';
+
+const UNIT_SEPARATOR_PATTERN = /[,;\t\r\n]/;
+const UNIT_PREFIX_PATTERN = /^((unit|unidad)\s+)?#?\s*/i;
+
+/** Returns `204` for `Unit 204` or `#204`. The app adds the word "Unit" wherever it shows a label. */
+export function stripUnitPrefix(text) {
+  return text.trim().replace(UNIT_PREFIX_PATTERN, '');
+}
+
+/** Returns the distinct unit labels of a typed list or pasted spreadsheet cells. A label may contain spaces. */
+export function splitUnitLabels(text) {
+  const unitsByKey = new Map();
+  for (const unit of text.split(UNIT_SEPARATOR_PATTERN).map(stripUnitPrefix)) {
+    const key = unit.toLowerCase();
+    if (unit !== '' && !unitsByKey.has(key)) unitsByKey.set(key, unit);
+  }
+  return [...unitsByKey.values()];
+}
+
+/** Returns those of `units` that have a turn in `activeTurnStates` at the property. */
+export function listUnitsWithActiveTurn(activeTurnStates, propertyId, units) {
+  const activeUnitKeys = new Set(activeTurnStates.map(({ turn }) => getUnitKey(turn)));
+  return units.filter((unit) => activeUnitKeys.has(getUnitKey({ propertyId, unit })));
+}
+
+/**
+ * Throws `unit_has_active_turn` for the `unit` field. Only forms apply this rule: the server accepts
+ * a duplicate, since two members can create one offline.
+ */
+export function assertNoActiveTurn(activeTurnStates, propertyId, units) {
+  const duplicateUnits = listUnitsWithActiveTurn(activeTurnStates, propertyId, units).join(', ');
+  if (duplicateUnits !== '') {
+    throw new DomainError(
+      'unit_has_active_turn',
+      `Units ${duplicateUnits} of property ${propertyId} have an active turn`,
+      { field: 'unit', units: duplicateUnits },
+    );
+  }
+}
