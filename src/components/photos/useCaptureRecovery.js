@@ -1,1 +1,52 @@
-export function useCaptureRecovery() {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useSync } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { translateError } from '../../i18n/translateError';
+import { createId } from '../../services/createId';
+import { recoverCapture } from '../../services/photos/recoverCapture';
+
+/** After the OS killed the app while the camera was open, returns to the same item with the photo, if one was taken. */
+export function useCaptureRecovery() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const sync = useSync();
+  const showToast = useToast();
+
+  function resumePunchItem({ target: { turnId, itemId, draft }, photoUris }) {
+    const resumedCapture = {
+      itemId,
+      draft: { ...draft, photoUris: [...draft.photoUris, ...photoUris] },
+    };
+    navigation.navigate('TurnDetail', { turnId, tab: 'punch', resumedCapture });
+  }
+
+  async function resumeInspection({ target: { turnId, itemId }, inspectionId, photoUris }) {
+    navigation.navigate('Inspection', { turnId, inspectionId });
+    await sync.submitActions(
+      photoUris.map((photoUri) => ({
+        type: 'addInspectionPhoto',
+        args: { turnId, resultId: itemId, evidence: { id: createId(), type: 'photo' } },
+        photoUri,
+      })),
+    );
+  }
+
+  const resumeCapture = useEffectEvent(async () => {
+    try {
+      const capture = await recoverCapture(services);
+      if (!capture) return;
+      if (capture.inspectionId) await resumeInspection(capture);
+      else resumePunchItem(capture);
+      if (capture.hasFailed) showToast(t('photos:recoveryFailure'));
+    } catch (error) {
+      showToast(translateError(t, error));
+    }
+  });
+
+  useEffect(() => {
+    resumeCapture();
+  }, []);
+}

@@ -1,5 +1,106 @@
-import { ScreenBody } from '../common';
+import { excludeDeleted, findRow, groupByArea } from '@keyturn/domain';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Notice, ScreenBody, SectionedList } from '../common';
+import { AddPunchItemSheet } from './AddPunchItemSheet';
+import { DonePunchItemRow } from './DonePunchItemRow';
+import { OpenPunchItemRow } from './OpenPunchItemRow';
+import { PunchItemSheet } from './PunchItemSheet';
+import { RemovePunchItemSheet } from './RemovePunchItemSheet';
+import { ResumedEvidenceSheet } from './ResumedEvidenceSheet';
+import { usePunchAccess } from './usePunchAccess';
+import { usePunchCompletion } from './usePunchCompletion';
+import { usePunchNotice } from './usePunchNotice';
 
-export function PunchTab({ primaryAction }) {
-  return <ScreenBody actions={primaryAction} />;
+function buildSections(t, punchItems) {
+  return groupByArea(punchItems).map(({ area, items }) => {
+    const doneCount = items.filter(({ done }) => done).length;
+    return {
+      title: area,
+      detail: t('common:progress', { doneCount, totalCount: items.length }),
+      items,
+    };
+  });
+}
+
+/** A turn's punch list by area. `primaryAction` is the main button of the action bar, or `null`. */
+export function PunchTab({ turnState, primaryAction }) {
+  const { t } = useTranslation();
+  const { turn } = turnState;
+  const { canWork, canRemove } = usePunchAccess(turn);
+  const notice = usePunchNotice(turn);
+  const { completeItem, openEvidenceSheet, evidenceSheet } = usePunchCompletion();
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedItemId, setSelectedItemId] = useState(null);
+  const [itemToRemove, setItemToRemove] = useState(null);
+
+  const items = useMemo(() => excludeDeleted(turnState.punchItems), [turnState.punchItems]);
+  const sections = useMemo(() => buildSections(t, items), [t, items]);
+  const selectedItem = findRow(items, selectedItemId);
+  const selectItem = useCallback((item) => setSelectedItemId(item.id), []);
+
+  function renderRow(item) {
+    if (item.done) return <DonePunchItemRow item={item} onPress={selectItem} />;
+    return (
+      <OpenPunchItemRow
+        item={item}
+        onPress={canWork ? completeItem : selectItem}
+        onOpenMenu={canRemove ? selectItem : undefined}
+      />
+    );
+  }
+
+  const actions = (canWork || primaryAction) && (
+    <>
+      {canWork && (
+        <Button
+          isCompact={Boolean(primaryAction)}
+          variant="secondary"
+          icon="add"
+          label={t('punch:add.button')}
+          accessibilityLabel={t('punch:add.title')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      {primaryAction}
+    </>
+  );
+
+  return (
+    <ScreenBody actions={actions}>
+      <SectionedList
+        sections={sections}
+        renderRow={renderRow}
+        ListHeaderComponent={notice && <Notice {...notice} />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-circle"
+            title={t('punch:empty.title')}
+            message={t(canWork ? 'punch:empty.canAdd' : 'punch:empty.cannotAdd')}
+          />
+        }
+      />
+      {evidenceSheet}
+      <ResumedEvidenceSheet punchItems={turnState.punchItems} />
+      {isAdding && (
+        <AddPunchItemSheet
+          turnId={turn.id}
+          areas={sections.map(({ title }) => title)}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {selectedItem && (
+        <PunchItemSheet
+          turn={turn}
+          item={selectedItem}
+          onAddEvidence={openEvidenceSheet}
+          onRemove={setItemToRemove}
+          onClose={() => setSelectedItemId(null)}
+        />
+      )}
+      {itemToRemove && (
+        <RemovePunchItemSheet item={itemToRemove} onClose={() => setItemToRemove(null)} />
+      )}
+    </ScreenBody>
+  );
 }

@@ -1,1 +1,3 @@
-export const pendingRoutes = [];
+import { PendingChangesScreen } from './PendingChangesScreen';
+
+export const pendingRoutes = [{ name: 'PendingChanges', component: PendingChangesScreen }];

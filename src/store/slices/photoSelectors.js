@@ -1,7 +1,9 @@
+import { findRow } from '@keyturn/domain';
 import { selectNow } from './clockSlice';
-import { selectPhotoUpload } from './outboxSelectors';
+import { selectOutbox, selectPhotoUpload } from './outboxSelectors';
 import { selectSession } from './sessionSlice';
 import { selectIsOffline, selectUploadingEvidenceId } from './syncSlice';
+import { selectTurnState } from './turnSelectors';
 
 const INCOMPLETE_STATES_BY_SEVERITY = ['tooLarge', 'rejected', 'retrying', 'uploading', 'pending'];
 
@@ -28,4 +30,33 @@ export function selectUploadState(state, photos) {
 /** Changes when a failed download is worth retrying: on a token refresh, a reconnect and a clock tick. */
 export function selectDownloadRetryKey(state) {
   return [selectSession(state).accessToken, selectIsOffline(state), selectNow(state)].join();
+}
+
+function findTurnPhoto(turnState, evidenceId) {
+  const evidence = turnState && findRow(turnState.evidence, evidenceId);
+  if (!evidence) return null;
+  const item = findRow([...turnState.punchItems, ...turnState.inspectionResults], evidence.itemId);
+  return { ...evidence, itemLabel: item.label };
+}
+
+/** A photo has no evidence row when its mutation was rejected or its turn is no longer visible. */
+function selectQueuedPhoto(state, evidenceId) {
+  const upload = selectPhotoUpload(state, evidenceId);
+  if (!upload) return null;
+  const entry = selectOutbox(state).find(({ args }) => args.evidence?.id === evidenceId);
+  return {
+    id: evidenceId,
+    itemLabel: upload.description.subject,
+    note: entry?.args.evidence.note,
+    createdBy: selectSession(state).member.id,
+    createdAt: entry?.createdAt,
+  };
+}
+
+/** Returns those of `evidenceIds` that still exist, each with the `itemLabel` of its punch item or result. */
+export function selectViewerPhotos(state, turnId, evidenceIds) {
+  const turnState = selectTurnState(state, turnId);
+  return evidenceIds
+    .map((id) => findTurnPhoto(turnState, id) ?? selectQueuedPhoto(state, id))
+    .filter(Boolean);
 }

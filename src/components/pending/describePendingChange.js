@@ -1,0 +1,47 @@
+import { translateError } from '../../i18n/translateError';
+
+function listTypedTexts({ text, reason, note, accessNote, evidence, fields }) {
+  return [text, reason, note, accessNote, evidence?.note, fields?.note, fields?.accessNote].filter(
+    Boolean,
+  );
+}
+
+function listChosenValues(
+  { toPhase, toStatus, decision, proposedDate, fields = {} },
+  { t, formatDate },
+) {
+  const date = proposedDate ?? fields.readyDate ?? fields.scheduledDate;
+  return [
+    toPhase && t(`common:phases.${toPhase}`),
+    toStatus && t(`common:vendorStatuses.${toStatus}`),
+    decision && t(`pending:decisions.${decision}`),
+    fields.result && t(`pending:results.${fields.result}`),
+    date && formatDate(date),
+  ];
+}
+
+/**
+ * Puts a pending change into words.
+ * @param {import('../../store/slices/pendingSelectors').PendingChange} change
+ * @param {{t: import('i18next').TFunction, formatDate: Function, formatDateTime: Function}} language
+ * @returns {{title: string, subtitle: string, photos: {id: string}[], typedText?: string, reasonCode?: string, rejection?: string}}
+ */
+export function describePendingChange(change, language) {
+  const { t, formatDateTime } = language;
+  const { subject } = change.description;
+  if (change.kind === 'photo') {
+    return { title: t('pending:photoUpload'), subtitle: subject, photos: [{ id: change.id }] };
+  }
+
+  const { type, args, createdAt, error } = change;
+  return {
+    title: t(`pending:mutations.${type}`),
+    subtitle: [subject, ...listChosenValues(args, language), formatDateTime(createdAt)]
+      .filter(Boolean)
+      .join(' · '),
+    photos: args.evidence?.type === 'photo' ? [args.evidence] : [],
+    typedText: listTypedTexts(args).join('\n'),
+    reasonCode: args.evidence?.reasonCode,
+    rejection: error ? t('pending:rejection', { reason: translateError(t, error) }) : undefined,
+  };
+}
