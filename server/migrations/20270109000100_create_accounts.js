@@ -7,6 +7,7 @@ export async function up(knex) {
       password_hash text,
       locale text not null default 'en' check (locale in ('en', 'es')),
       email_verified_at timestamptz,
+      last_member_id uuid,
       created_at timestamptz not null
     );
 
@@ -17,6 +18,7 @@ export async function up(knex) {
       trial_ends_at timestamptz not null,
       subscription_state text not null default 'trial'
         check (subscription_state in ('trial', 'active', 'lapsed')),
+      paid_until timestamptz,
       version bigint not null default 0
     );
 
@@ -33,6 +35,7 @@ export async function up(knex) {
       committed_at timestamptz not null default now(),
       primary key (workspace_id, version)
     );
+    create index on workspace_commits (committed_at);
 
     create table vendors (
       workspace_id uuid not null references workspaces on delete cascade,
@@ -84,8 +87,8 @@ export async function up(knex) {
       id uuid primary key default gen_random_uuid(),
       session_id uuid not null,
       predecessor_id uuid,
-      user_id uuid not null references users on delete cascade,
-      -- No foreign key: a token outlives its workspace, so that its phone is told to wipe itself.
+      -- A token outlives its user and its workspace, so that its phone is told to wipe itself.
+      user_id uuid references users on delete set null,
       member_id uuid not null,
       access_token_hash text not null unique,
       access_expires_at timestamptz not null,

@@ -11,7 +11,8 @@ const AUTHENTICATE_SQL = `
     select ${listSelectColumns('members')} from members where id = token.member_id
   ) member on true
   left join lateral (
-    select ${listSelectColumns('workspaces')} from workspaces where id = member."workspaceId"
+    select ${listSelectColumns('workspaces')}, paid_until as "paidUntil"
+    from workspaces where id = member."workspaceId"
   ) workspace on true
   left join lateral (
     select version, commit_id as "commitId" from workspace_versions where workspace_id = workspace.id
@@ -24,8 +25,8 @@ export function assertActiveMember(member) {
     throw new ApiError('member_removed', 'The member was removed from the workspace');
 }
 
-export function assertSubscribed({ id, subscriptionState, trialEndsAt }, now) {
-  if (subscriptionState === 'lapsed' || (subscriptionState === 'trial' && trialEndsAt <= now)) {
+export function assertSubscribed({ id, subscriptionState }) {
+  if (subscriptionState === 'lapsed') {
     throw new ApiError('subscription_lapsed', `The subscription of workspace ${id} has lapsed`);
   }
 }

@@ -10,18 +10,20 @@ export const newPasswordSchema = z
 /** A token, code or current password, which is only compared with its stored hash. */
 export const secretSchema = z.string().min(1).max(LIMITS.passwordMaxLength);
 
+export const membershipsSchema = z.array(
+  z.object({
+    memberId: z.uuid(),
+    workspaceId: z.uuid(),
+    workspaceName: z.string(),
+    role: z.enum(ROLES),
+  }),
+);
+
 export const sessionSchema = z
   .object({
     accessToken: z.string(),
     refreshToken: z.string(),
     member: ROW_SCHEMAS.members,
-    memberships: z.array(
-      z.object({
-        memberId: z.uuid(),
-        workspaceId: z.uuid(),
-        workspaceName: z.string(),
-        role: z.enum(ROLES),
-      }),
-    ),
+    memberships: membershipsSchema,
   })
   .meta({ id: 'Session' });

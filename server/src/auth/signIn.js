@@ -1,21 +1,26 @@
-import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
 import { ApiError } from '../http/ApiError.js';
+import { runWithCode, runWithPassword } from './credentials.js';
 import { issueSession, listMemberships } from './sessions.js';
 
-async function isPasswordCorrect(user, password) {
-  if (user?.passwordHash) return verifyPassword(user.passwordHash, password);
-  // Hashing takes as long as verifying, so the response time does not reveal whether the user exists.
-  await hashPassword(password);
-  return false;
+async function openLastWorkspace(services, transaction, user) {
+  const memberships = await listMemberships(transaction, user.id);
+  const membership =
+    memberships.find(({ memberId }) => memberId === user.lastMemberId) ?? memberships[0];
+  if (!membership) {
+    throw new ApiError('no_workspace', `User ${user.id} is not a member of any workspace`);
+  }
+  return issueSession(services, { userId: user.id, memberId: membership.memberId }, transaction);
 }
 
-export async function signInWithPassword(services, { email, password }) {
-  const user = await services.database('users').where({ email }).first();
-  if (!(await isPasswordCorrect(user, password))) {
-    throw new ApiError('invalid_credentials', 'The e-mail address and password do not match');
-  }
-  const [membership] = await listMemberships(services.database, user.id);
-  if (!membership)
-    throw new ApiError('no_workspace', `User ${user.id} is not a member of any workspace`);
-  return issueSession(services, { userId: user.id, memberId: membership.memberId });
+export function signInWithPassword(services, credentials) {
+  return runWithPassword(services, credentials, (transaction, user) =>
+    openLastWorkspace(services, transaction, user),
+  );
+}
+
+export function signInWithCode(services, credentials) {
+  return runWithCode(services, credentials, (transaction, user) => {
+    if (!user) throw new ApiError('account_not_found', 'No account has this e-mail address');
+    return openLastWorkspace(services, transaction, user);
+  });
 }

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@keyturn/domain';
-import { hash as hashPassword } from '@node-rs/argon2';
-import { addMilliseconds } from '../clock.js';
+import { renameUser } from '../account/renameUser.js';
+import { getTrialEnd } from '../billing/setSubscription.js';
 import { incrementVersion } from '../database/writeWorkspace.js';
-import { ApiError } from '../http/ApiError.js';
-import { issueSession } from './sessions.js';
-
-const TRIAL_DURATION_MS = 30 * DAY_MS;
+import { runWithCode, runWithPassword } from './credentials.js';
+import { issueSession, listMemberships } from './sessions.js';
+import { createEmailTakenError, insertUser } from './users.js';
 
 /** Creates a workspace on trial with `user` as its PM, and returns that member's id. */
 async function createWorkspace(transaction, { name, user, now }) {
@@ -15,7 +13,7 @@ async function createWorkspace(transaction, { name, user, now }) {
     id: workspaceId,
     name,
     createdAt: now,
-    trialEndsAt: addMilliseconds(now, TRIAL_DURATION_MS),
+    trialEndsAt: getTrialEnd(now),
     version: 1,
   });
   await transaction('workspaceVersions').insert({
@@ -37,23 +35,36 @@ async function createWorkspace(transaction, { name, user, now }) {
   return member.id;
 }
 
-export async function signUp(services, { name, email, password, workspaceName }) {
-  const now = services.clock.getNow();
-  const passwordHash = await hashPassword(password);
-  const token = await services.database.transaction(async (transaction) => {
-    const [user] = await transaction('users')
-      .insert({ name, email, passwordHash, createdAt: now })
-      .onConflict('email')
-      .ignore()
-      .returning(['id', 'name', 'email']);
-    if (!user)
-      throw new ApiError('email_taken', 'An account with this e-mail address exists', {
-        field: 'email',
-      });
-    return {
-      userId: user.id,
-      memberId: await createWorkspace(transaction, { name: workspaceName, user, now }),
-    };
-  });
-  return issueSession(services, token);
+/** An account whose every membership has ended can start over with a workspace of its own. */
+async function reuseUser(transaction, user, name) {
+  const memberships = await listMemberships(transaction, user.id);
+  if (memberships.length > 0) throw createEmailTakenError();
+  await renameUser(transaction, user.id, name);
+  return { ...user, name };
+}
+
+/**
+ * Creates a workspace and returns the session of its PM.
+ * @param {object} services
+ * @param {{name: string, email: string, workspaceName: string, password?: string, code?: string, locale?: string}} body
+ */
+export async function signUp(services, { workspaceName, code, ...userFields }) {
+  const { database, clock } = services;
+  const { name, email, password } = userFields;
+  const now = clock.getNow();
+
+  async function completeSignUp(transaction, existingUser) {
+    const user = existingUser
+      ? await reuseUser(transaction, existingUser, name)
+      : await insertUser(transaction, { ...userFields, isVerified: Boolean(code) }, now);
+    const memberId = await createWorkspace(transaction, { name: workspaceName, user, now });
+    return issueSession(services, { userId: user.id, memberId }, transaction);
+  }
+
+  if (code) return runWithCode(services, { email, code, password }, completeSignUp);
+  if (await database('users').where({ email }).first('id')) {
+    const credentials = { email, password, createError: createEmailTakenError };
+    return runWithPassword(services, credentials, completeSignUp);
+  }
+  return database.transaction((transaction) => completeSignUp(transaction));
 }

@@ -13,3 +13,12 @@ export async function migrateDatabase(databaseUrl) {
     await database.destroy();
   }
 }
+
+export async function assertMigrated(database) {
+  const [, pendingMigrations] = await database.migrate.list();
+  if (pendingMigrations.length > 0) {
+    throw new Error(
+      `The database lacks ${pendingMigrations.length} migrations: run npm run migrate`,
+    );
+  }
+}

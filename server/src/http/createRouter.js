@@ -1,7 +1,8 @@
 import { assertPermission } from '@keyturn/domain';
 import { Router } from 'express';
 import { assertSubscribed, authenticateRequest } from '../auth/authenticateRequest.js';
-import { ApiError } from './ApiError.js';
+import { isReviewDue, reviewSubscription } from '../billing/reviewSubscription.js';
+import { parseInput } from './parseInput.js';
 import { receiveUpload } from './receiveUpload.js';
 
 /**
@@ -13,6 +14,7 @@ import { receiveUpload } from './receiveUpload.js';
  * @property {'none'|'optional'} [authentication] A bearer token is required by default.
  * @property {string} [permission] The domain permission that the member's role needs.
  * @property {boolean} [requiresSubscription] Responds 402 in a lapsed workspace.
+ * @property {boolean} [isRateLimited] Counts towards the request limit of the client's IP address.
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
@@ -23,29 +25,27 @@ import { receiveUpload } from './receiveUpload.js';
  * @property {(input: {auth, params, query, body, file, request, response}, services: object) => unknown} handle
  */
 
-function parseInput(schema, value) {
-  if (!schema) return undefined;
-  const { data, error } = schema.safeParse(value ?? {});
-  if (!error) return data;
-  const [issue] = error.issues;
-  const field = issue.path.join('.');
-  throw new ApiError('invalid_request', `Invalid ${field || 'input'}: ${issue.message}`, {
-    field,
-    limit: issue.maximum ?? issue.minimum,
-  });
+/** The first request after a trial or paid period has ended already sees the new subscription state. */
+async function authenticateAndReview(request, services) {
+  const auth = await authenticateRequest(request, services);
+  if (!isReviewDue(auth.workspace, services.clock.getNow())) return auth;
+  await reviewSubscription(services, auth.workspace);
+  return authenticateRequest(request, services);
 }
 
 async function authorizeRequest(route, request, services) {
   if (route.authentication === 'none') return null;
   if (route.authentication === 'optional' && !request.headers.authorization) return null;
-  const auth = await authenticateRequest(request, services);
+  const auth = await authenticateAndReview(request, services);
   if (route.permission) assertPermission(auth.member, route.permission);
-  if (route.requiresSubscription) assertSubscribed(auth.workspace, services.clock.getNow());
+  if (route.requiresSubscription) assertSubscribed(auth.workspace);
   return auth;
 }
 
 function createHandler(route, services) {
   return async (request, response) => {
+    if (route.isRateLimited)
+      await services.rateLimiter.countAttempt('requestsByIp', request.ip ?? '');
     const auth = await authorizeRequest(route, request, services);
     const params = parseInput(route.params, request.params);
     const query = parseInput(route.query, request.query);

@@ -23,5 +23,8 @@ export function handleError(error, request, response, next) {
   if (response.headersSent) return next(error);
   const apiError = convertError(error);
   if (apiError.code === 'internal_error') request.log.error({ err: error }, 'Request failed');
+  if (apiError.code === 'rate_limited') {
+    response.set('Retry-After', String(apiError.details.retryAfterSeconds));
+  }
   return response.status(getHttpStatus(apiError.code)).json({ error: describeError(apiError) });
 }

@@ -1,7 +1,14 @@
-import { isStorableText, LIMITS } from '@keyturn/domain';
+import { isStorableText, LIMITS, LOCALES } from '@keyturn/domain';
 import { z } from 'zod';
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+export const uuidParamsSchema = z.object({ id: z.uuid() });
+
+export const localeSchema = z.enum(LOCALES);
+
+/** A token that another system issued: printable ASCII without spaces. */
+export const opaqueTokenSchema = z.string().regex(/^[!-~]+$/);
 
 export const nameSchema = z
   .string()

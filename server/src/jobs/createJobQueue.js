@@ -37,14 +37,21 @@ export function createJobQueue({ databaseUrl }, logger) {
     }
   }
 
+  async function startWorker(job, services) {
+    const options = { pollingIntervalSeconds: job.cron ? 30 : 0.5 };
+    const workerId = await boss.work(job.name, options, ([{ data }]) => {
+      // Skips the polling interval after this job, so a backlog drains at full speed.
+      boss.notifyWorker(workerId);
+      return runJob(job, services, data);
+    });
+  }
+
   return {
     /** Starts the workers and schedules. @param {Job[]} jobs @param {object} services */
     async start(jobs, services) {
       await boss.start();
       for (const job of jobs) {
-        await boss.work(job.name, { pollingIntervalSeconds: job.cron ? 30 : 0.5 }, ([{ data }]) =>
-          runJob(job, services, data),
-        );
+        await startWorker(job, services);
         if (job.cron) await boss.schedule(job.name, job.cron);
       }
     },

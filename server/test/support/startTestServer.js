@@ -19,10 +19,14 @@ export async function startTestServer({ environment, adapters } = {}) {
       MEDIA_DIRECTORY: mediaDirectory,
       DATABASE_POOL_SIZE: '4',
       LOG_LEVEL: 'error',
+      // Every client of a test has the loopback address.
+      REQUEST_LIMIT_PER_IP: '1000000',
       ...environment,
     },
     adapters,
   });
+  // The port is known only now, and links in e-mails must lead to it.
+  server.services.config.publicUrl = server.url;
 
   async function stop() {
     await server.stop();

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { updateTurn } from '@keyturn/domain/src/turns/mutations.js';
+import { beginUnitOfWork } from '../sync/beginUnitOfWork.js';
+
+/**
+ * Clears the tech of the active turns that `member` can no longer work on, logged as edits by `actor`.
+ * @param {object} services
+ * @param {import('knex').Knex.Transaction} transaction Holds the workspace's lock.
+ * @param {{member: object, actor: object, version: number}} change `member` is the changed row.
+ */
+export async function unassignTurns(
+  { clock, pushGateway },
+  transaction,
+  { member, actor, version },
+) {
+  const { workspaceId } = member;
+  const retainedPropertyIds = member.active && member.role === 'Tech' ? member.propertyIds : [];
+  const turnIds = await transaction('turns')
+    .where({ workspaceId, techId: member.id, closedAt: null })
+    .whereNotIn('propertyId', retainedPropertyIds)
+    .pluck('id');
+  if (turnIds.length === 0) return;
+
+  const now = clock.getNow();
+  const unitOfWork = await beginUnitOfWork(transaction, { workspaceId, version, turnIds });
+  for (const turnId of turnIds) {
+    const changes = updateTurn(
+      unitOfWork.getTurnState(turnId),
+      { fields: { techId: null } },
+      {
+        actor,
+        turnId,
+        occurredAt: now,
+        receivedAt: now,
+        workspaceState: unitOfWork.workspaceState,
+      },
+    );
+    const activityEntries = changes.activityEntries.map((entry) => ({
+      id: randomUUID(),
+      ...entry,
+    }));
+    unitOfWork.applyChanges(turnId, { ...changes, activityEntries });
+  }
+  await unitOfWork.save(pushGateway);
+}
