@@ -1,5 +1,6 @@
 import { excludeDeleted, sortByOrder } from '../core/index.js';
-import { listItemEvidence } from '../punch/index.js';
+import { getPunchProgress, listItemEvidence } from '../punch/index.js';
+import { getDaysToReady } from '../turns/status.js';
 
 function listInspections({ inspections }, kind, state) {
   return excludeDeleted(inspections).filter(
@@ -10,6 +11,10 @@ function listInspections({ inspections }, kind, state) {
 /** @param {object} turnState @param {'final'|'moveOut'} kind */
 export function listDraftInspections(turnState, kind) {
   return listInspections(turnState, kind, 'draft');
+}
+
+export function hasDraftInspection({ inspections }) {
+  return excludeDeleted(inspections).some(({ state }) => state === 'draft');
 }
 
 /** Returns the most recently finished inspection of `kind`, if there is one. */
@@ -68,4 +73,38 @@ export function getNextInspectionStep(turnState, kind) {
   if (!inspection) return { step: 'start' };
   const needsRecheck = kind === 'final' && listFailedResults(turnState, inspection.id).length > 0;
   return { step: needsRecheck ? 'recheck' : 'review', inspection };
+}
+
+/**
+ * Returns whether an active turn needs an inspector. It is due with a draft or a failed final
+ * inspection, in the inspection phase, with a complete punch list, and from its ready date on.
+ * @param {object} turnState
+ * @param {string} today The current date at the property.
+ * @returns {'due'|'upcoming'|'passed'}
+ */
+export function getInspectionStatus(turnState, today) {
+  const { step } = getNextInspectionStep(turnState, 'final');
+  if (hasDraftInspection(turnState) || step === 'recheck') return 'due';
+  if (step === 'review') return 'passed';
+
+  const { turn } = turnState;
+  const { doneCount, itemCount } = getPunchProgress(turnState);
+  const isPunchComplete = itemCount > 0 && doneCount === itemCount;
+  const isDue = turn.phase === 'inspection' || isPunchComplete || getDaysToReady(turn, today) <= 0;
+  return isDue ? 'due' : 'upcoming';
+}
+
+function getItemKey({ area, label }) {
+  return JSON.stringify([area, label]).toLowerCase();
+}
+
+/**
+ * Returns a function that finds an item's result in the latest finished inspection of `kind`.
+ * Results are copies of template items, so they match by area and label, ignoring letter case.
+ * @returns {(item: {area: string, label: string}) => object|undefined}
+ */
+export function createLatestResultLookup(turnState, kind) {
+  const results = listResults(turnState, findLatestInspection(turnState, kind)?.id);
+  const resultsByKey = new Map(results.map((result) => [getItemKey(result), result]));
+  return (item) => resultsByKey.get(getItemKey(item));
 }

@@ -18,10 +18,11 @@ import { getEditableDraft } from './drafts.js';
 import { getMissingInput, listFailedResults, listResults } from './index.js';
 
 function startInspection(turnState, { id, kind, results }, context) {
-  const { turn, inspections, inspectionResults } = turnState;
+  const { turn, inspections, inspectionResults, punchItems } = turnState;
   assertCanWorkOnTurn(turn, context);
   assertNewIds(inspections, [{ id }]);
-  assertNewIds(inspectionResults, results);
+  // `Evidence.itemId` names a result or a punch item, so they share one id space.
+  assertNewIds([...inspectionResults, ...punchItems], results);
   if (results.length === 0)
     throw new DomainError('inspection_empty', `Inspection ${id} has no items`);
 

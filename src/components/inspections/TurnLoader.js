@@ -1,0 +1,19 @@
+import { useFullTurnState } from '../../hooks/useFullTurnState';
+import { MissingRecordScreen, Screen } from '../common';
+import { TurnLoadState } from '../turns/TurnLoadState';
+import { TurnScreenHeader } from './TurnScreenHeader';
+
+/**
+ * Renders `children(turnState)` once all rows of the turn are on the phone, and until then a screen named `title`.
+ * @param {{turnId: string, title: string, children: (turnState: object) => React.ReactElement}} props
+ */
+export function TurnLoader({ turnId, title, children }) {
+  const { turnState, isLoading, hasFailed, retry } = useFullTurnState(turnId);
+  if (!turnState) return <MissingRecordScreen title={title} />;
+  if (!isLoading && !hasFailed) return children(turnState);
+  return (
+    <Screen header={<TurnScreenHeader title={title} turn={turnState.turn} />}>
+      <TurnLoadState hasFailed={hasFailed} onRetry={retry} />
+    </Screen>
+  );
+}
