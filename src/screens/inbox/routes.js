@@ -1,1 +1,3 @@
-export const inboxRoutes = [];
+import { InboxScreen } from './InboxScreen';
+
+export const inboxRoutes = [{ name: 'Inbox', component: InboxScreen }];
