@@ -29,6 +29,25 @@ export function listStalls(turnState, property, now) {
     .filter((stall) => stall.cause !== null);
 }
 
+/** Returns the cause that applies first to an open assignment that nobody updates. */
+function getEarliestStallCause(assignment, property) {
+  const timeoutAt = new Date(Date.parse(assignment.statusChangedAt) + STALL_TIMEOUT_MS);
+  return getStallCause(assignment, property, timeoutAt.toISOString()) ?? 'missedDate';
+}
+
+/**
+ * Like `listStalls`, but also includes assignments that only the server has flagged, which happens
+ * when the device's clock `now` is behind the server's.
+ */
+export function listVisibleStalls(turnState, property, now) {
+  if (isTurnClosed(turnState.turn)) return [];
+  return turnState.vendorAssignments.flatMap((assignment) => {
+    const cause = getStallCause(assignment, property, now);
+    if (!cause && !assignment.stalled) return [];
+    return [{ assignment, cause: cause ?? getEarliestStallCause(assignment, property) }];
+  });
+}
+
 function flagStall(turn, { assignment, cause }, workspaceState, now) {
   const { id: assignmentId, trade, status, scheduledDate } = assignment;
   const vendorName = getRow(workspaceState, 'vendors', assignment.vendorId).name;

@@ -1,0 +1,112 @@
+import {
+  compareUnits,
+  excludeDeleted,
+  isTurnClosed,
+  listVisibleStalls,
+  TRADES,
+} from '@keyturn/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectBoardEntries } from './boardSelectors';
+import { selectNow } from './clockSlice';
+import { selectActiveTurnStates, selectTurnStates } from './turnSelectors';
+import { selectPropertiesById, selectTodayByPropertyId, selectVendors } from './workspaceSelectors';
+
+/** Sorts after every calendar date. */
+const UNSCHEDULED_SORT_KEY = '9999-12-31';
+
+function compareScheduledDates(assignmentA, assignmentB) {
+  const getTime = ({ scheduledDate }) => Date.parse(scheduledDate ?? UNSCHEDULED_SORT_KEY);
+  return getTime(assignmentA) - getTime(assignmentB);
+}
+
+function isCompleted(assignment) {
+  return assignment.status === 'completed';
+}
+
+/** Returns a turn's assignments in the order of their visits, with the completed ones last. */
+export function listAssignments({ vendorAssignments }) {
+  return excludeDeleted(vendorAssignments).sort(
+    (a, b) =>
+      isCompleted(a) - isCompleted(b) || compareScheduledDates(a, b) || a.id.localeCompare(b.id),
+  );
+}
+
+/** Returns the named trades that none of `assignments` covers. */
+export function listUnassignedTrades(assignments) {
+  return TRADES.filter(
+    (trade) => trade !== 'other' && !assignments.some((assignment) => assignment.trade === trade),
+  );
+}
+
+/** The stalls of all active turns in the Board's order, as `{turn, assignment, cause}`. */
+export const selectStalls = createSelector(
+  [selectBoardEntries, selectPropertiesById, selectNow],
+  (entries, propertiesById, now) =>
+    entries.flatMap(({ turn, turnState }) => {
+      const stalls = listVisibleStalls(turnState, propertiesById[turn.propertyId], now);
+      return stalls.map((stall) => ({ ...stall, turn }));
+    }),
+);
+
+function countByVendorId(assignments) {
+  const counts = new Map();
+  for (const { vendorId } of assignments) counts.set(vendorId, (counts.get(vendorId) ?? 0) + 1);
+  return counts;
+}
+
+/** The directory's vendors by name, each with `openJobCount` and `stallCount`. */
+export const selectDirectoryEntries = createSelector(
+  [selectVendors, selectActiveTurnStates, selectStalls],
+  (vendors, turnStates, stalls) => {
+    const assignments = turnStates.flatMap(({ vendorAssignments }) =>
+      excludeDeleted(vendorAssignments),
+    );
+    const openJobCounts = countByVendorId(
+      assignments.filter((assignment) => !isCompleted(assignment)),
+    );
+    const stallCounts = countByVendorId(stalls.map(({ assignment }) => assignment));
+    return vendors.map((vendor) => ({
+      ...vendor,
+      openJobCount: openJobCounts.get(vendor.id) ?? 0,
+      stallCount: stallCounts.get(vendor.id) ?? 0,
+    }));
+  },
+);
+
+/** @returns {'overdue'|'today'|'upcoming'|'finished'} A job without a date is upcoming. */
+export function getJobGroup(turn, assignment, today) {
+  if (isCompleted(assignment) || isTurnClosed(turn)) return 'finished';
+  if (!assignment.scheduledDate || assignment.scheduledDate > today) return 'upcoming';
+  return assignment.scheduledDate === today ? 'today' : 'overdue';
+}
+
+const selectJobs = createSelector(
+  [selectTurnStates, selectPropertiesById, selectTodayByPropertyId],
+  (turnStates, propertiesById, todayByPropertyId) =>
+    turnStates
+      .filter(({ turn }) => turn.propertyId in propertiesById)
+      .flatMap(({ turn, vendorAssignments }) =>
+        excludeDeleted(vendorAssignments).map((assignment) => ({
+          id: assignment.id,
+          assignment,
+          turn,
+          property: propertiesById[turn.propertyId],
+          group: getJobGroup(turn, assignment, todayByPropertyId[turn.propertyId]),
+        })),
+      )
+      .sort(
+        (a, b) =>
+          compareScheduledDates(a.assignment, b.assignment) ||
+          compareUnits(a.turn.unit, b.turn.unit),
+      ),
+);
+
+/** A Vendor's open jobs, earliest first, as `{id, assignment, turn, property, group}`. */
+export const selectOpenJobs = createSelector([selectJobs], (jobs) =>
+  jobs.filter(({ group }) => group !== 'finished'),
+);
+
+/** A Vendor's completed jobs and those of closed turns, latest first. */
+export const selectFinishedJobs = createSelector([selectJobs], (jobs) =>
+  jobs.filter(({ group }) => group === 'finished').reverse(),
+);
