@@ -6,6 +6,7 @@ const DECISIONS_BY_STATUS_AND_ROLE = {
 };
 
 export const EXTENSION_FIELDS = { proposedDate: schema.date, reason: schema.note };
+export const DECISION_FIELDS = { note: schema.optionalNote };
 
 /** Returns the turn's pending or escalated request. A turn has at most one. */
 export function findOpenRequest({ extensionRequests }) {
@@ -25,4 +26,14 @@ export function assertLaterThanReadyDate(turn, proposedDate) {
       { field: 'proposedDate' },
     );
   }
+}
+
+/** Returns whether `proposedDate` is on or after the turn's next move-in. */
+export function reachesMoveIn(turn, proposedDate) {
+  return Boolean(turn.moveInDate && proposedDate) && proposedDate >= turn.moveInDate;
+}
+
+/** Returns whether the ready date was edited to `proposedDate` or later, which rules out an approval. */
+export function isRequestSuperseded(turn, { proposedDate }) {
+  return proposedDate <= turn.readyDate;
 }

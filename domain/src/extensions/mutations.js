@@ -16,6 +16,7 @@ import {
 import { assertTurnActive } from '../turns/status.js';
 import {
   assertLaterThanReadyDate,
+  DECISION_FIELDS,
   EXTENSION_FIELDS,
   findOpenRequest,
   listAllowedDecisions,
@@ -165,7 +166,7 @@ export const extensionMutations = {
       turnId: schema.id,
       requestId: schema.id,
       decision: schema.oneOf(EXTENSION_DECISIONS),
-      note: schema.optionalNote,
+      ...DECISION_FIELDS,
     },
     apply: decideExtension,
   },
