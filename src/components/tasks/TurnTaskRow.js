@@ -1,0 +1,23 @@
+import { getDaysToReady } from '@keyturn/domain';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useToday } from '../../hooks/useToday';
+import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
+import { describeDaysToReady, UrgencyBadge } from '../turns/UrgencyBadge';
+import { SummaryRow } from './SummaryRow';
+
+/** A row that names a turn's unit, property and urgency. Other props go to `SummaryRow`. */
+export function TurnTaskRow({ turn, ...rowProps }) {
+  const { t } = useTranslation();
+  const property = useSelector((state) => selectPropertiesById(state)[turn.propertyId]);
+  const daysToReady = getDaysToReady(turn, useToday(turn.propertyId));
+  return (
+    <SummaryRow
+      title={t('common:unit', { unit: turn.unit })}
+      subtitle={property.name}
+      badge={<UrgencyBadge turn={turn} />}
+      statusLabel={describeDaysToReady(t, daysToReady)}
+      {...rowProps}
+    />
+  );
+}
