@@ -1,1 +1,5 @@
-export const scheduleRoutes = [];
+import { ScheduleScreen } from './ScheduleScreen';
+
+export const scheduleRoutes = [
+  { name: 'Schedule', component: ScheduleScreen, permission: 'viewTurnDetails' },
+];

@@ -1,0 +1,109 @@
+import { compareUnits, excludeDeleted } from '@keyturn/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectTurnStates } from './turnSelectors';
+import { selectStalls } from './vendorSelectors';
+import { selectMembersById, selectTodayByPropertyId } from './workspaceSelectors';
+
+/**
+ * @typedef {object} ScheduleEvent
+ * @property {string} id
+ * @property {'moveOut'|'vendorVisit'|'ready'|'moveIn'} type
+ * @property {string} date
+ * @property {object} turn
+ * @property {object} [assignment] For a vendor visit.
+ * @property {boolean} isOverdue
+ */
+
+/** The order of events within one day. */
+const EVENT_TYPES = ['moveOut', 'vendorVisit', 'ready', 'moveIn'];
+
+function listTurnEvents({ turn, vendorAssignments }) {
+  if (turn.phase === 'cancelled') return [];
+  const createEvent = (type, date) => ({ id: `${turn.id}:${type}`, type, date, turn });
+  const moveIn = createEvent('moveIn', turn.moveInDate);
+  if (turn.phase === 'ready') return [moveIn];
+
+  const visits = excludeDeleted(vendorAssignments).map((assignment) => ({
+    id: assignment.id,
+    type: 'vendorVisit',
+    date: assignment.scheduledDate,
+    turn,
+    assignment,
+  }));
+  return [
+    createEvent('moveOut', turn.moveOutDate),
+    ...visits,
+    createEvent('ready', turn.readyDate),
+    moveIn,
+  ];
+}
+
+function isUnfinishedWork({ type, assignment }) {
+  return type === 'ready' || (type === 'vendorVisit' && assignment.status !== 'completed');
+}
+
+/**
+ * Returns the events from today at each property onward, and earlier work that is unfinished.
+ * @returns {ScheduleEvent[]}
+ */
+export function listScheduleEvents(turnStates, todayByPropertyId) {
+  return turnStates.flatMap((turnState) => {
+    const today = todayByPropertyId[turnState.turn.propertyId];
+    // The turn's property can arrive in a later page of the pull.
+    if (!today) return [];
+    return listTurnEvents(turnState)
+      .filter((event) => event.date && (event.date >= today || isUnfinishedWork(event)))
+      .map((event) => ({ ...event, isOverdue: event.date < today }));
+  });
+}
+
+function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
+  return (
+    (!propertyId || turn.propertyId === propertyId) &&
+    (!techId || turn.techId === techId) &&
+    (!vendorId || assignment?.vendorId === vendorId)
+  );
+}
+
+function compareEvents(a, b) {
+  if (a.isOverdue !== b.isOverdue) return a.isOverdue ? -1 : 1;
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return (
+    EVENT_TYPES.indexOf(a.type) - EVENT_TYPES.indexOf(b.type) ||
+    compareUnits(a.turn.unit, b.turn.unit)
+  );
+}
+
+/**
+ * Groups the events that match `filter` by day. Overdue events come first, in a group with `date: null`.
+ * @param {ScheduleEvent[]} events
+ * @param {{propertyId?: string|null, techId?: string|null, vendorId?: string|null}} filter
+ * @returns {{date: string|null, events: ScheduleEvent[]}[]}
+ */
+export function buildAgenda(events, filter) {
+  const groupsByDate = new Map();
+  const matchingEvents = events.filter((event) => matchesFilter(event, filter));
+  for (const event of matchingEvents.sort(compareEvents)) {
+    const date = event.isOverdue ? null : event.date;
+    if (!groupsByDate.has(date)) groupsByDate.set(date, { date, events: [] });
+    groupsByDate.get(date).events.push(event);
+  }
+  return [...groupsByDate.values()];
+}
+
+export const selectScheduleEvents = createSelector(
+  [selectTurnStates, selectTodayByPropertyId],
+  listScheduleEvents,
+);
+
+export const selectStalledAssignmentIds = createSelector(
+  [selectStalls],
+  (stalls) => new Set(stalls.map(({ assignment }) => assignment.id)),
+);
+
+/** The active techs by name. */
+export const selectTechs = createSelector([selectMembersById], (membersById) =>
+  Object.values(membersById)
+    .filter(({ role, active }) => role === 'Tech' && active)
+    .sort((a, b) => a.name.localeCompare(b.name)),
+);
