@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWritePermission } from '../../hooks/usePermission';
 import { MenuSheet } from '../common';
+import { useTurnExport } from '../exporting/useTurnExport';
 
 /** @param {{entries: object[], scopeName: string}} props The turns to export or print, and the name of their property filter. */
 export function BoardMenuSheet({ entries, scopeName, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canImport = useWritePermission('editTurn');
+  const { exportSpreadsheet, printMakeReadySheet } = useTurnExport();
 
   function createRouteItem(routeName, icon) {
     return {
@@ -33,6 +35,8 @@ export function BoardMenuSheet({ entries, scopeName, onClose }) {
     createRouteItem('Insights', 'stats-chart-outline'),
     createRouteItem('History', 'archive-outline'),
     canImport && createRouteItem('Import', 'download-outline'),
+    hasEntries && createExportItem(t('board:menu.export'), 'share-outline', exportSpreadsheet),
+    hasEntries && createExportItem(t('board:menu.print'), 'print-outline', printMakeReadySheet),
   ];
   return (
     <MenuSheet overline={scopeName} title={t('board:menu.title')} items={items} onClose={onClose} />

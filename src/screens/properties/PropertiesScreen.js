@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import {
   Button,
   EmptyState,
@@ -9,12 +8,15 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/common';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useWritePermission } from '../../hooks/usePermission';
+import { selectActiveTurnCounts } from '../../store/slices/propertySelectors';
 import { selectProperties } from '../../store/slices/workspaceSelectors';
 
 export function PropertiesScreen({ navigation }) {
   const { t } = useTranslation();
-  const properties = useSelector(selectProperties);
+  const properties = useFocusedSelector(selectProperties);
+  const activeTurnCounts = useFocusedSelector(selectActiveTurnCounts);
   const canCreate = useWritePermission('manageProperties');
 
   return (
@@ -44,7 +46,10 @@ export function PropertiesScreen({ navigation }) {
             <ListRow
               icon="business-outline"
               title={property.name}
-              subtitle={t('properties:unitCount', { count: property.unitCount })}
+              subtitle={[
+                t('properties:unitCount', { count: property.unitCount }),
+                t('turns:activeTurnCount', { count: activeTurnCounts[property.id] }),
+              ].join(' · ')}
               onPress={() => navigation.navigate('Property', { propertyId: property.id })}
             />
           </GroupedRow>
