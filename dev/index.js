@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApp } from '../src/createApp';
+import { createFakeBilling } from './createFakeBilling';
 import { createFakePushGateway } from './createFakePushGateway';
 import { getDevApiUrl } from './getDevApiUrl';
 
@@ -10,10 +11,17 @@ const platformAdapters =
     ? require('./browser').browserAdapters
     : require('../src/adapters').nativeAdapters;
 
+/** Exposes the fake to the debugger console, for example `keyturnBilling.setStatus('lapsed')`. */
+function createExposedBilling(dependencies) {
+  globalThis.keyturnBilling = createFakeBilling(dependencies);
+  return globalThis.keyturnBilling;
+}
+
 registerRootComponent(
   createApp({
     ...platformAdapters,
     apiUrl: getDevApiUrl(),
+    createBilling: createExposedBilling,
     createPushGateway: createFakePushGateway,
   }),
 );

@@ -1,4 +1,5 @@
 import { DatePicker } from '../../src/adapters/DatePicker';
+import { createFakeBilling } from '../createFakeBilling';
 import { createFakePushGateway } from '../createFakePushGateway';
 import { createMemoryPhotoFiles } from './createMemoryPhotoFiles';
 import { createSqlJsDriver } from './createSqlJsDriver';
@@ -17,6 +18,7 @@ export function createTestAdapters(server) {
   return {
     apiUrl: 'https://api.keyturn.test',
     httpAdapter: server.httpAdapter,
+    createBilling: createFakeBilling,
     createPushGateway: createFakePushGateway,
     databaseDriver: createSqlJsDriver(),
     DatePicker,

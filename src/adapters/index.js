@@ -1,4 +1,5 @@
 import { createPushGateway } from './createPushGateway';
+import { createStoreBilling } from './createStoreBilling';
 import { databaseDriver } from './databaseDriver';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
@@ -10,6 +11,7 @@ import { secureStore } from './secureStore';
 
 /** The phone's implementation of everything that `createApp` receives, apart from `apiUrl`. */
 export const nativeAdapters = {
+  createBilling: createStoreBilling,
   createPushGateway,
   databaseDriver,
   DatePicker,

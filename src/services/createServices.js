@@ -3,10 +3,13 @@ import { AppState } from 'react-native';
 import { createStore, subscribeToSelector } from '../store';
 import { clockTicked } from '../store/slices/clockSlice';
 import { preferencesChanged, selectPreferences } from '../store/slices/preferencesSlice';
+import { inviteTokenChanged } from '../store/slices/sessionSlice';
 import { createHttpClient } from './api/createHttpClient';
 import { createId } from './createId';
 import { loadPreferences, savePreferences } from './preferenceStorage';
 import { createSessionManager } from './session/createSessionManager';
+import { watchInviteLinks } from './session/inviteLinks';
+import { createTeamService } from './team/createTeamService';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -55,6 +58,8 @@ export function createServices(adapters) {
     store,
     sendRequest: sessionManager.sendRequest,
   });
+  const billing = adapters.createBilling({ store, sessionManager });
+  const teamService = createTeamService({ store, sessionManager });
   let cleanupFunctions = [];
 
   async function start() {
@@ -62,6 +67,7 @@ export function createServices(adapters) {
     cleanupFunctions = [
       subscribeToSelector(store, selectPreferences, savePreferences),
       watchDevice({ apiUrl, store, sessionManager }),
+      watchInviteLinks((token) => store.dispatch(inviteTokenChanged(token))),
     ];
     await sessionManager.restoreSession();
   }
@@ -71,5 +77,16 @@ export function createServices(adapters) {
     return sessionManager.close();
   }
 
-  return { ...adapters, store, clock, sendPublicRequest, sessionManager, pushGateway, start, stop };
+  return {
+    ...adapters,
+    store,
+    clock,
+    sendPublicRequest,
+    sessionManager,
+    pushGateway,
+    billing,
+    teamService,
+    start,
+    stop,
+  };
 }

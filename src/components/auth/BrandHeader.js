@@ -1,32 +1,34 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, useTheme } from '../../theme';
-import { Icon, Text } from '../common';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import appIcon from '../../../assets/icon.png';
+import { SPACING } from '../../theme';
+import { Text } from '../common';
+
+/** On a shorter window the logo moves beside the name, so that the sign-in button stays in view. */
+const STACKED_MIN_HEIGHT = 760;
 
 export function BrandHeader() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const isStacked = useWindowDimensions().height >= STACKED_MIN_HEIGHT;
   return (
-    <View style={styles.header}>
-      <View style={[styles.logo, { backgroundColor: colors.action }]}>
-        <Icon name="key" size={38} color="onAction" />
+    <View style={[styles.header, isStacked ? styles.stacked : styles.inline]}>
+      <Image aria-hidden source={appIcon} style={styles.logo} />
+      <View style={[styles.titles, isStacked && styles.stackedTitles]}>
+        <Text role="heading" variant="display">
+          Keyturn
+        </Text>
+        <Text color="mutedText">{t('auth:tagline')}</Text>
       </View>
-      <Text role="heading" variant="display">
-        Keyturn
-      </Text>
-      <Text color="mutedText">{t('auth:tagline')}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, gap: SPACING.small, paddingTop: 44, paddingBottom: SPACING.medium },
-  logo: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: SPACING.medium,
-    borderRadius: 20,
-  },
+  header: { flexGrow: 1, gap: 20 },
+  stacked: { paddingTop: 44, paddingBottom: SPACING.medium },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  logo: { width: 72, height: 72, borderRadius: 20 },
+  titles: { flexShrink: 1 },
+  stackedTitles: { gap: SPACING.small },
 });

@@ -1,1 +1,4 @@
-export const settingsRoutes = [];
+import { acceptInviteRoute } from '../auth/routes';
+import { AccountScreen } from './AccountScreen';
+
+export const settingsRoutes = [{ name: 'Account', component: AccountScreen }, acceptInviteRoute];

@@ -1,1 +1,3 @@
-export const subscriptionRoutes = [];
+import { SubscriptionScreen } from './SubscriptionScreen';
+
+export const subscriptionRoutes = [{ name: 'Subscription', component: SubscriptionScreen }];

@@ -6,25 +6,29 @@ import { addBearerToken } from '../api/createHttpClient';
  * @param {object} options
  * @param {import('../api/authApi').Session} options.session
  * @param {(config: object) => Promise<object>} options.sendPublicRequest
- * @param {(session: object) => Promise<void>} options.onRefresh Stores the new tokens.
+ * @param {(session: object) => Promise<void>} options.onChange Stores the changed session.
  * @param {(code: 'invalid_token'|'member_removed') => void} options.onSessionEnd
  */
 export function createMemberClient({
   session: initialSession,
   sendPublicRequest,
-  onRefresh,
+  onChange,
   onSessionEnd,
 }) {
   let session = initialSession;
   let runningRefresh = null;
+
+  function setSession(nextSession) {
+    session = nextSession;
+    return onChange(nextSession);
+  }
 
   async function runRefresh() {
     try {
       const nextSession = await refreshSession(sendPublicRequest, {
         refreshToken: session.refreshToken,
       });
-      await onRefresh(nextSession);
-      session = nextSession;
+      await setSession(nextSession);
     } finally {
       runningRefresh = null;
     }
@@ -51,5 +55,9 @@ export function createMemberClient({
     }
   }
 
-  return { sendRequest, getSession: () => session };
+  return {
+    sendRequest,
+    getSession: () => session,
+    setMemberships: (memberships) => setSession({ ...session, memberships }),
+  };
 }

@@ -6,9 +6,15 @@ const initialState = {
   member: null,
   memberships: [],
   accessToken: null,
-  // The error code that ended the last session, if the user did not end it.
+  // The unsent changes that this phone holds for the user's other workspaces.
+  unsentCountsByMemberId: {},
+  // The code of what ended the last session, unless the user signed out.
   endReason: null,
   lastEmail: '',
+  // Set when a removal moved the user to another of their workspaces.
+  removedWorkspaceName: null,
+  // The token of an invite link that no screen has shown yet.
+  inviteToken: null,
 };
 
 const sessionSlice = createSlice({
@@ -17,8 +23,15 @@ const sessionSlice = createSlice({
   reducers: {
     sessionOpening(state) {
       state.status = 'opening';
+      state.removedWorkspaceName = null;
     },
-    sessionStarted: (_state, { payload }) => ({ ...initialState, ...payload, status: 'signedIn' }),
+    sessionStarted: (state, { payload }) => ({
+      ...state,
+      ...payload,
+      status: 'signedIn',
+      endReason: null,
+    }),
+    sessionUpdated: (state, { payload }) => ({ ...state, ...payload }),
     sessionEnded: (state, { payload }) => ({
       ...state,
       status: 'signedOut',
@@ -26,11 +39,28 @@ const sessionSlice = createSlice({
       endReason: payload.reason,
       lastEmail: payload.email,
     }),
+    removalNoticeChanged(state, { payload: workspaceName }) {
+      state.removedWorkspaceName = workspaceName;
+    },
+    inviteTokenChanged(state, { payload: inviteToken }) {
+      state.inviteToken = inviteToken;
+    },
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionOpening, sessionStarted, sessionEnded } = sessionSlice.actions;
+export const {
+  sessionOpening,
+  sessionStarted,
+  sessionUpdated,
+  sessionEnded,
+  removalNoticeChanged,
+  inviteTokenChanged,
+} = sessionSlice.actions;
 
 export const selectSession = (state) => state.session;
 export const selectIsSignedIn = (state) => state.session.status === 'signedIn';
+
+/** The name of the open workspace, which is known before the first pull. */
+export const selectWorkspaceName = ({ session }) =>
+  session.memberships.find(({ memberId }) => memberId === session.member.id)?.workspaceName;
