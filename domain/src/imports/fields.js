@@ -15,3 +15,13 @@ export function isReadyDateExtended({ turn, extensionRequests }) {
     extensionRequests.some((request) => request.status === 'approved')
   );
 }
+
+/** Turns `Unit 204`, `Apt. 204` and `#204` into `204`. */
+export function removeUnitPrefix(unit) {
+  return unit.replace(/^(?:unit|unidad|apt\.?|apartment)[ #]+|^#(?=\w)/i, '');
+}
+
+/** A move-in before the move-out is that of the resident who is leaving. */
+export function isPreviousMoveIn(moveInDate, moveOutDate) {
+  return Boolean(moveInDate && moveOutDate) && moveInDate < moveOutDate;
+}

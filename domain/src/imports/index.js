@@ -1,1 +1,3 @@
 export * from './fields.js';
+export * from './findPropertyByLabel.js';
+export * from './planImport.js';

@@ -11,7 +11,7 @@ export function getCellText(cell) {
   if (PLAIN_TEXT_PATTERN.test(text)) return text;
   return text
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[\p{Pd}\u2212]/gu, '-')
     .replace(TEXT_MARKER_PATTERN, '$1$2')

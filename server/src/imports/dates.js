@@ -1,4 +1,4 @@
-import { isCalendarDate } from '@keyturn/domain';
+import { addDays, isCalendarDate } from '@keyturn/domain';
 import { getCellText } from './cells.js';
 
 const MAX_DATE_LENGTH = 60;
@@ -16,6 +16,11 @@ const MONTH_NAMES = [
   ['november', 'noviembre'],
   ['december', 'diciembre'],
 ];
+
+// A date cell that has lost its format shows its serial number. The range covers 2000 to 2099.
+const SERIAL_EPOCH = '1899-12-30';
+const MIN_SERIAL = 36_526;
+const MAX_SERIAL = 73_050;
 
 const BLANK_PATTERN = /^(?:[-/ ]*|#?n\/?a|none|null)$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
@@ -42,6 +47,13 @@ function buildDate({ year, month, day }) {
   return isCalendarDate(date) ? date : null;
 }
 
+function parseUnambiguousDate(text) {
+  const serial = Math.floor(Number(text));
+  if (serial >= MIN_SERIAL && serial <= MAX_SERIAL) return addDays(SERIAL_EPOCH, serial);
+  const pattern = UNAMBIGUOUS_PATTERNS.find((candidate) => candidate.test(text));
+  return pattern ? buildDate(pattern.exec(text).groups) : null;
+}
+
 /**
  * Returns the cell's `YYYY-MM-DD` date under each date order, or `null` where it is no date.
  * @returns {{isBlank: boolean, monthFirst: string|null, dayFirst: string|null}}
@@ -64,8 +76,7 @@ export function parseDateCell(cell) {
     };
   }
 
-  const pattern = UNAMBIGUOUS_PATTERNS.find((candidate) => candidate.test(text));
-  const date = pattern ? buildDate(pattern.exec(text).groups) : null;
+  const date = parseUnambiguousDate(text);
   return { isBlank, monthFirst: date, dayFirst: date };
 }
 

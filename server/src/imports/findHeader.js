@@ -1,3 +1,4 @@
+import { removeUnitPrefix } from '@keyturn/domain';
 import { getCellText, listFilledTexts } from './cells.js';
 import { matchColumnNames } from './columnNames.js';
 import { isDateCell } from './dates.js';
@@ -38,9 +39,14 @@ function isLabelRow(columns, nextCells) {
   );
 }
 
+/** Returns whether `text` is a date, a number or a unit label, which no header contains. */
+function isDataValue(text) {
+  return isDateCell(text) || (/\d/.test(text) && !/\p{L}{3}/u.test(removeUnitPrefix(text)));
+}
+
 /** Returns 0 for a row that is not a header, and more for each field that its names fit. */
 function scoreHeader(columns, followingRows) {
-  if (listFilledTexts(columns).length < 2 || columns.some(isDateCell)) return 0;
+  if (listFilledTexts(columns).length < 2 || columns.some(isDataValue)) return 0;
   const indexesByField = matchColumnNames(columns);
   const fieldCount = Object.values(indexesByField).filter((indexes) => indexes.length > 0).length;
   if (fieldCount >= 2) return fieldCount + 1;

@@ -1,9 +1,8 @@
-import { IMPORT_DATE_FIELDS, LIMITS } from '@keyturn/domain';
+import { IMPORT_DATE_FIELDS, isPreviousMoveIn, LIMITS, removeUnitPrefix } from '@keyturn/domain';
 import { getCellText, listFilledTexts, memoizeByCell } from './cells.js';
 import { decideDateOrder, parseDateCell } from './dates.js';
-import { isLayoutRow, isSummaryLabel } from './rowKinds.js';
+import { isLayoutRow, isUnitLabel } from './rowKinds.js';
 
-const UNIT_PREFIX_PATTERN = /^(?:unit|unidad|apt\.?|apartment)[ #]+|^#(?=\w)/i;
 const MAX_REPORTED_VALUE_LENGTH = 40;
 
 /** Returns the result of `parseDateCell` for each distinct cell of the date columns. */
@@ -33,8 +32,7 @@ function readDates(cells, { dateColumns, getParsedDate, dateOrder }) {
   }
 
   const moveOutDate = dates.moveOutDate ?? dates.noticeDate;
-  const isPreviousMoveIn = moveOutDate && dates.moveInDate && dates.moveInDate < moveOutDate;
-  const moveInDate = isPreviousMoveIn ? null : dates.moveInDate;
+  const moveInDate = isPreviousMoveIn(dates.moveInDate, moveOutDate) ? null : dates.moveInDate;
   return { moveOutDate, readyDate: dates.readyDate, moveInDate, invalidColumn };
 }
 
@@ -48,12 +46,12 @@ function describeInvalidDate(cells, unit, { field, index }, columns) {
 /** Returns a unit row, a skipped row (which has a `reason`), or `null` for a row about no unit. */
 function readRow(cells, rowNumber, property, layout) {
   const unitCell = cells[layout.mapping.unit];
-  const unit = getCellText(unitCell).replace(UNIT_PREFIX_PATTERN, '');
+  const unit = removeUnitPrefix(getCellText(unitCell));
   const { moveOutDate, readyDate, moveInDate, invalidColumn } = readDates(cells, layout);
   const hasDate = Boolean(moveOutDate ?? readyDate ?? moveInDate);
 
-  if (unit === '') return hasDate ? { rowNumber, reason: 'missingUnit' } : null;
-  if (isSummaryLabel(unit) || (!hasDate && isLayoutRow(cells, unit, layout.columns))) return null;
+  if (!isUnitLabel(unit)) return hasDate ? { rowNumber, reason: 'missingUnit' } : null;
+  if (!hasDate && isLayoutRow(cells, unit, layout.columns)) return null;
   // A spreadsheet converts a label such as 3-12 to a date, which loses the label.
   if (unitCell instanceof Date || unit.length > LIMITS.nameLength) {
     return { rowNumber, reason: 'invalidUnit' };

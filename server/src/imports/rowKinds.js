@@ -5,10 +5,10 @@ const COUNT_PATTERN = /^[\d,]+ (?:units?|records?|rows?|unidades)$/i;
 const FOOTER_PATTERN = /^(?:printed|generated|exported|created|page|report|source|notes?)\b|:$/i;
 const WORD_PATTERN = /\p{L}{4}/u;
 
-/** Returns whether the text in the unit column labels a total or a footer. */
-export function isSummaryLabel(unit) {
-  if (!WORD_PATTERN.test(unit)) return false;
-  return [TOTAL_PATTERN, COUNT_PATTERN, FOOTER_PATTERN].some((pattern) => pattern.test(unit));
+/** Returns whether text in the unit column names a unit, unlike a rule, a total or a footer. */
+export function isUnitLabel(text) {
+  if (!WORD_PATTERN.test(text)) return /[\p{L}\d]/u.test(text);
+  return ![TOTAL_PATTERN, COUNT_PATTERN, FOOTER_PATTERN].some((pattern) => pattern.test(text));
 }
 
 function isRepeatedHeader(cells, columns) {

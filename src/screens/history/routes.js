@@ -1,1 +1,5 @@
-export const historyRoutes = [];
+import { HistoryScreen } from './HistoryScreen';
+
+export const historyRoutes = [
+  { name: 'History', component: HistoryScreen, permission: 'viewReports' },
+];

@@ -1,0 +1,2 @@
+export * from './computeInsights.js';
+export * from './getTurnResult.js';
