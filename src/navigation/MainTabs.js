@@ -6,17 +6,27 @@ import { HasTabBarContext, TabBar } from '../components/common';
 import { useNotificationToasts } from '../components/inbox/useNotificationToasts';
 import { useCaptureRecovery } from '../components/photos/useCaptureRecovery';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { usePermission } from '../hooks/usePermission';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { InspectionsScreen } from '../screens/inspections/InspectionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MyTasksScreen } from '../screens/tasks/MyTasksScreen';
+import { VendorBoardScreen } from '../screens/vendors/VendorBoardScreen';
 import { selectTaskCount } from '../store/slices/taskSelectors';
 import { selectMember } from '../store/slices/workspaceSelectors';
 
 const Tabs = createBottomTabNavigator();
 
+function BoardTab(props) {
+  return usePermission('viewTurnDetails') ? (
+    <BoardScreen {...props} />
+  ) : (
+    <VendorBoardScreen {...props} />
+  );
+}
+
 const TABS = [
-  { name: 'Board', icon: 'grid', component: BoardScreen },
+  { name: 'Board', icon: 'grid', component: BoardTab },
   { name: 'MyTasks', icon: 'checkbox', component: MyTasksScreen },
   {
     name: 'Inspections',

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADII, SPACING, useTheme } from '../../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -8,10 +9,12 @@ export function Chip({
   label,
   accessibilityLabel = label,
   role = 'radio',
+  trailingIcon,
   isSelected = false,
   onPress,
 }) {
   const { colors } = useTheme();
+  const color = isSelected ? 'onAction' : 'text';
   const pillColors = isSelected
     ? { backgroundColor: colors.action, borderColor: colors.action }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -24,9 +27,10 @@ export function Chip({
       onPress={onPress}
     >
       <View style={[styles.pill, pillColors]}>
-        <Text variant="secondaryStrong" color={isSelected ? 'onAction' : 'text'}>
+        <Text variant="secondaryStrong" color={color}>
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
   );
@@ -51,6 +55,8 @@ const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
   pill: {
     minHeight: 44,
+    flexDirection: 'row',
+    gap: SPACING.tiny,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.gutter,

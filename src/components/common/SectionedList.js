@@ -5,8 +5,8 @@ import { SectionHeader } from './SectionHeader';
 
 /** Returns the flat rows of `sections`. The row of an item has the item's `id`. */
 export function buildSectionRows(sections) {
-  return sections.flatMap(({ title, detail, items }) => [
-    { type: 'header', id: `header:${title}`, title, detail },
+  return sections.flatMap(({ title, id = title, detail, items }) => [
+    { type: 'header', id: `header:${id}`, title, detail },
     ...items.map((item, index) => ({
       type: 'item',
       id: item.id,
@@ -24,7 +24,7 @@ function getRowType(row) {
 /**
  * A `List` that draws each section as a label above one card of rows.
  * @param {object} props
- * @param {{title: string, detail?: string, items: {id: string}[]}[]} props.sections
+ * @param {{title: string, id?: string, detail?: string, items: {id: string}[]}[]} props.sections
  * @param {(item: object) => React.ReactElement} props.renderRow
  */
 export function SectionedList({ sections, renderRow, ...listProps }) {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -48,9 +48,10 @@ function useBannerContent() {
 /** A row under the header that reports an offline phone, a read-only workspace or rejected changes. */
 export function SyncBanner() {
   const navigation = useNavigation();
+  const route = useRoute();
   const { colors } = useTheme();
   const content = useBannerContent();
-  if (!content) return null;
+  if (!content || content.routeName === route.name) return null;
   return (
     <Touchable
       label={content.message}
