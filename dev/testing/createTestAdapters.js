@@ -36,7 +36,12 @@ export function createTestAdapters(server) {
       })),
       recoverPhotos: jest.fn(async () => ({ isDenied: false, photoUris: [] })),
     },
-    printer: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    printer: {
+      printHtml: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      findCachedPhoto: jest.fn(async () => null),
+      encodePhoto: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
+    },
     secureStore: createMemorySecureStore(),
   };
 }
