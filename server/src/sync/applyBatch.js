@@ -1,30 +1,31 @@
-import {
-  DomainError,
-  findRow,
-  getMutationTurnId,
-  getOccurredAt,
-  runMutation,
-} from '@keyturn/domain';
+import { DomainError, findRow, getMutationTurnId, runMutation } from '@keyturn/domain';
 import { assertActiveMember } from '../auth/authenticateRequest.js';
 import { writeWorkspace } from '../database/writeWorkspace.js';
 import { describeError } from '../http/ApiError.js';
 import { idSchema } from '../http/schemas.js';
 import { beginUnitOfWork } from './beginUnitOfWork.js';
+import { listOccurrenceTimes } from './listOccurrenceTimes.js';
 import { loadStoredResults, storeResults } from './mutationResults.js';
 
 export function createRejection(id, error) {
   return { id, status: 'rejected', error: describeError(error) };
 }
 
-function applyMutation(unitOfWork, mutation, { actor, sentAt, receivedAt }) {
+/** Returns the rejection reason for a mutation that fails on a defect rather than on a rule. */
+export function reportDefect(logger, { id, type }, error) {
+  logger.error({ err: error, mutationId: id, mutationType: type }, 'Mutation failed');
+  return new DomainError('internal_error', `The server failed to apply mutation ${id}`);
+}
+
+/** Domain functions are pure, so any error would recur on each retry and block the phone's queue. */
+function applyMutation(logger, unitOfWork, mutation, origin) {
   try {
-    const occurredAt = getOccurredAt({ createdAt: mutation.createdAt, sentAt, receivedAt });
-    const changes = runMutation(mutation, unitOfWork, { actor, occurredAt, receivedAt });
+    const changes = runMutation(mutation, unitOfWork, origin);
     unitOfWork.applyChanges(getMutationTurnId(mutation), changes);
     return { id: mutation.id, status: 'applied' };
   } catch (error) {
-    if (error instanceof DomainError) return createRejection(mutation.id, error);
-    throw error;
+    const reason = error instanceof DomainError ? error : reportDefect(logger, mutation, error);
+    return createRejection(mutation.id, reason);
   }
 }
 
@@ -41,9 +42,14 @@ function describeResult({ id, memberId, status, error }, actor) {
  * @param {{member: object, sentAt: string, receivedAt: string}} origin
  * @param {object[]} mutations
  */
-export function applyBatch({ database, pushGateway }, { member, sentAt, receivedAt }, mutations) {
+export function applyBatch(
+  { database, pushGateway, logger },
+  { member, sentAt, receivedAt },
+  mutations,
+) {
   const { workspaceId } = member;
   const turnIds = mutations.map(getMutationTurnId);
+  const occurrenceTimes = listOccurrenceTimes(mutations, { sentAt, receivedAt });
 
   return writeWorkspace(database, workspaceId, async (transaction, version) => {
     const resultsById = await loadStoredResults(
@@ -61,9 +67,10 @@ export function applyBatch({ database, pushGateway }, { member, sentAt, received
     assertActiveMember(actor);
 
     const newResults = [];
-    for (const mutation of mutations) {
+    for (const [index, mutation] of mutations.entries()) {
       if (resultsById.has(mutation.id)) continue;
-      const result = applyMutation(unitOfWork, mutation, { actor, sentAt, receivedAt });
+      const origin = { actor, occurredAt: occurrenceTimes[index], receivedAt };
+      const result = applyMutation(logger, unitOfWork, mutation, origin);
       resultsById.set(mutation.id, { ...result, memberId: actor.id });
       newResults.push(result);
     }
@@ -71,5 +78,15 @@ export function applyBatch({ database, pushGateway }, { member, sentAt, received
     await storeResults(transaction, actor, newResults);
     await unitOfWork.save(pushGateway);
     return mutations.map(({ id }) => describeResult(resultsById.get(id), actor));
+  });
+}
+
+/** Stores and returns `rejection`, unless a concurrent request has stored a result for its id. */
+export function storeRejection({ database }, member, rejection) {
+  return writeWorkspace(database, member.workspaceId, async (transaction) => {
+    const resultsById = await loadStoredResults(transaction, member.workspaceId, [rejection.id]);
+    if (resultsById.has(rejection.id)) return describeResult(resultsById.get(rejection.id), member);
+    await storeResults(transaction, member, [rejection]);
+    return rejection;
   });
 }

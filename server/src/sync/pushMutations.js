@@ -1,9 +1,11 @@
 import { DomainError, LIMITS } from '@keyturn/domain';
 import { ApiError } from '../http/ApiError.js';
-import { applyBatch, createRejection } from './applyBatch.js';
+import { applyBatch, createRejection, reportDefect, storeRejection } from './applyBatch.js';
 import { mutationSchema } from './schemas.js';
 
 const UNIQUE_VIOLATION = '23505';
+/** The SQLSTATE classes of invalid data and violated constraints, which no retry resolves. */
+const PERMANENT_ERROR_PATTERN = /^2[23]\w{3}$/;
 
 function rejectMalformedMutation(input, [issue]) {
   const id = typeof input?.id === 'string' ? input.id : null;
@@ -15,24 +17,29 @@ function rejectMalformedMutation(input, [issue]) {
   );
 }
 
-/** Only PostgreSQL detects an id that another turn uses. The batch is then halved to isolate it. */
+function getRejectionReason({ logger }, mutation, databaseError) {
+  return databaseError.code === UNIQUE_VIOLATION
+    ? new DomainError('duplicate_id', `Mutation ${mutation.id} creates a row whose id is in use`)
+    : reportDefect(logger, mutation, databaseError);
+}
+
+/**
+ * Only PostgreSQL detects some invalid rows, such as one with an id that another turn uses. The
+ * batch is then halved until the mutation at fault is alone.
+ */
 async function applyIsolatingConflicts(services, origin, mutations) {
   if (mutations.length === 0) return [];
   try {
     return await applyBatch(services, origin, mutations);
   } catch (error) {
-    if (error.code !== UNIQUE_VIOLATION) throw error;
+    if (!PERMANENT_ERROR_PATTERN.test(error.code)) throw error;
+    if (mutations.length === 1) {
+      const [mutation] = mutations;
+      const rejection = createRejection(mutation.id, getRejectionReason(services, mutation, error));
+      return [await storeRejection(services, origin.member, rejection)];
+    }
   }
 
-  if (mutations.length === 1) {
-    const [{ id }] = mutations;
-    return [
-      createRejection(
-        id,
-        new DomainError('duplicate_id', `Mutation ${id} creates a row whose id is in use`),
-      ),
-    ];
-  }
   const middleIndex = Math.ceil(mutations.length / 2);
   return [
     ...(await applyIsolatingConflicts(services, origin, mutations.slice(0, middleIndex))),
