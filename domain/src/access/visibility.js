@@ -68,6 +68,11 @@ function filterRowsForVendor(member, { members, properties, vendors }, vendorPro
   };
 }
 
+/** A Vendor who once had another role receives none of that role's notifications. */
+function canSeeNotification(member, { memberId, type }) {
+  return memberId === member.id && (member.role !== 'Vendor' || type === 'jobAssigned');
+}
+
 function omitEmail({ email: _email, ...member }) {
   return member;
 }
@@ -93,7 +98,7 @@ export function filterWorkspaceState(member, workspaceState, vendorPropertyIds =
   return {
     ...createWorkspaceState(),
     workspaces: workspaceState.workspaces,
-    notifications: workspaceState.notifications.filter(({ memberId }) => memberId === member.id),
+    notifications: workspaceState.notifications.filter((row) => canSeeNotification(member, row)),
     ...(member.role === 'Vendor'
       ? filterRowsForVendor(member, workspaceState, vendorPropertyIds)
       : filterRowsForStaff(member, workspaceState)),

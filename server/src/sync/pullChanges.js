@@ -1,5 +1,6 @@
 import {
   canSeeTurn,
+  createTurnState,
   createWorkspaceState,
   filterTurnState,
   filterWorkspaceState,
@@ -26,14 +27,19 @@ function getNextCursor(member, cursor, page) {
 
 function filterPage(member, page) {
   const summaryTurnIds = new Set(page.summaryTurnIds);
-  const turns = page.turns.map((turn) =>
-    summaryTurnIds.has(turn.id) ? { ...turn, isSummary: true } : turn,
-  );
-  const turnStates = groupChangesByTurn({ ...page, turns });
+  const turnStates = groupChangesByTurn(page);
+  const visibleStates = turnStates
+    .map((turnState) => filterTurnState(member, turnState))
+    .filter(Boolean)
+    .map((turnState) =>
+      summaryTurnIds.has(turnState.turn.id)
+        ? createTurnState({ ...turnState.turn, isSummary: true })
+        : turnState,
+    );
   return {
     changes: buildChanges(
       filterWorkspaceState(member, page, page.vendorPropertyIds),
-      turnStates.map((turnState) => filterTurnState(member, turnState)).filter(Boolean),
+      visibleStates,
     ),
     removedTurnIds: turnStates
       .filter((turnState) => !canSeeTurn(member, turnState))

@@ -8,12 +8,31 @@ const SUMMARIES_PER_FULL_TURN = 40;
 const changedRowColumns = ['workspaces', 'members', 'invites', 'templateItems', 'vendors'].map(
   (collection) => selectCollection(collection, 'version > $version'),
 );
-const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
-  selectCollection(collection, 'turn_id = any(array(select id from page where not is_summary))'),
-);
+const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) => {
+  // The assignments of a summary decide whether a Vendor sees it.
+  const exception = collection === 'vendorAssignments' ? 'or $vendorId is not null' : '';
+  return selectCollection(
+    collection,
+    `turn_id = any(array(select id from page where not is_summary ${exception}))`,
+  );
+});
+
+// A notification outlives the scope that it was sent in, and holds no property id or vendor id.
+const NOTIFICATION_CONDITION = `
+  version > $version and member_id = $memberId
+  and ($propertyIds is null or exists (
+    select from turns
+    where workspace_id = $workspaceId and id = notifications.turn_id
+      and property_id = any($propertyIds)
+  ))
+  and ($vendorId is null or exists (
+    select from vendor_assignments
+    where workspace_id = $workspaceId and id = notifications.payload ->> 'assignmentId'
+      and vendor_id = $vendorId
+  ))`;
 
 // One statement, so that the rows and the head commit come from one snapshot. The role conditions
-// only skip rows early; the domain's visibility functions decide what is sent.
+// on turns only skip rows early; the domain's visibility functions decide what is sent.
 const READ_PAGE_SQL = `
   with head as (
     select version, commit_id from workspace_versions where workspace_id = $workspaceId
@@ -55,7 +74,7 @@ const READ_PAGE_SQL = `
     ) as "vendorPropertyIds",
     ${changedRowColumns.join(', ')},
     ${selectCollection('properties', '(version > $version or $vendorId is not null)')},
-    ${selectCollection('notifications', 'version > $version and member_id = $memberId')},
+    ${selectCollection('notifications', NOTIFICATION_CONDITION)},
     ${selectCollection('turns', 'id = any(array(select id from page)) order by version, id')},
     ${childRowColumns.join(', ')}
   from head`;
