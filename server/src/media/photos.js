@@ -40,7 +40,7 @@ export async function storePhoto({ database, mediaStore }, member, evidenceId, b
   });
 }
 
-export async function readPhoto({ database, mediaStore }, member, evidenceId, size) {
+export async function readPhoto({ database, mediaStore, logger }, member, evidenceId, size) {
   const photo = { workspaceId: member.workspaceId, evidenceId, size };
   const evidence = await getPhotoEvidence(database, photo, ({ propertyId }) =>
     canSeeProperty(member, propertyId),
@@ -51,5 +51,11 @@ export async function readPhoto({ database, mediaStore }, member, evidenceId, si
       `The photo of evidence ${evidenceId} is not uploaded yet`,
     );
   }
-  return readFile(mediaStore.getPhotoPath(photo));
+  try {
+    return await readFile(mediaStore.getPhotoPath(photo));
+  } catch (error) {
+    if (error.code !== 'ENOENT') throw error;
+    logger.error({ err: error, evidenceId }, 'The media directory lacks an uploaded photo');
+    throw new ApiError('not_found', `The file of evidence ${evidenceId} is missing`);
+  }
 }

@@ -35,9 +35,15 @@ function flagWorkspaceStalls({ database, clock, pushGateway }, { workspaceId, tu
   });
 }
 
+/** A workspace that fails is checked again in the next run, and delays no other. */
 async function flagStalls(services) {
   for (const candidate of await listCandidateTurns(services.database)) {
-    await flagWorkspaceStalls(services, candidate);
+    try {
+      await flagWorkspaceStalls(services, candidate);
+    } catch (error) {
+      const { workspaceId } = candidate;
+      services.logger.error({ err: error, workspaceId }, 'Stall check failed');
+    }
   }
 }
 
