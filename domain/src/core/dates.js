@@ -12,9 +12,12 @@ function getDateFormat(timeZone) {
   return dateFormatsByTimeZone.get(timeZone);
 }
 
+/** Bypasses the format cache, which every spelling of a zone's name would otherwise grow. */
 export function isTimeZone(value) {
   try {
-    return typeof value === 'string' && Boolean(getDateFormat(value));
+    return (
+      typeof value === 'string' && Boolean(new Intl.DateTimeFormat('en-US', { timeZone: value }))
+    );
   } catch {
     return false;
   }

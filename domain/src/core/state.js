@@ -64,13 +64,13 @@ export function excludeDeleted(rows) {
 }
 
 function upsertRows(rows, changedRows) {
-  const mergedRows = [...rows];
-  for (const changedRow of changedRows) {
-    const index = rows.findIndex((row) => row.id === changedRow.id);
-    if (index === -1) mergedRows.push(changedRow);
-    else mergedRows[index] = changedRow;
-  }
-  return mergedRows;
+  const newRowsById = new Map(changedRows.map((row) => [row.id, row]));
+  const existingRows = rows.map((row) => {
+    const changedRow = newRowsById.get(row.id);
+    if (changedRow) newRowsById.delete(row.id);
+    return changedRow ?? row;
+  });
+  return existingRows.concat([...newRowsById.values()]);
 }
 
 function mergeCollections(state, changes, collections) {

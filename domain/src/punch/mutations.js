@@ -91,10 +91,11 @@ function reopenPunchItem(turnState, { itemId }, context) {
 }
 
 function addPunchItem(turnState, args, context) {
-  const { turn, punchItems } = turnState;
+  const { turn, punchItems, inspectionResults } = turnState;
   assertCanWorkOnTurn(turn, context);
   assertTurnActive(turn);
-  assertNewIds(punchItems, [args]);
+  // Evidence names its punch item or inspection result by id alone.
+  assertNewIds([...punchItems, ...inspectionResults], [args]);
   assertBelowItemLimit(excludeDeleted(punchItems));
   const item = createPunchItem({ ...args, order: getNextOrder(punchItems) });
   return { punchItems: [item], activityEntries: [logItemEvent('punchAdded', item, null, context)] };
