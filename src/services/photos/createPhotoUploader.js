@@ -24,8 +24,13 @@ export function createPhotoUploader({ replica, api, photoFiles, onUploadingChang
     );
   }
 
+  /** An upload that was discarded while its request ran stays discarded. */
   function setStatus(upload, status, errorCode = null) {
-    return replica.commitUpdate(() => ({ upsertedUploads: [{ ...upload, status, errorCode }] }));
+    return replica.commitUpdate(({ photoUploads }) =>
+      photoUploads.has(upload.evidenceId)
+        ? { upsertedUploads: [{ ...upload, status, errorCode }] }
+        : null,
+    );
   }
 
   /** Mutations go first. Among photos, the least-tried goes first, so a failing one blocks no other. */

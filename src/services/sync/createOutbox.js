@@ -80,8 +80,12 @@ export function createOutbox({ replica, photoFiles, clock, createId }) {
     return update !== null;
   }
 
-  function endUndoTimeout() {
-    return replica.commitUpdate(({ undoableId }) => undoableId && { undoableId: null });
+  /** @param {string} [expectedId] Ends only this timeout, not that of a later action. */
+  function endUndoTimeout(expectedId) {
+    return replica.commitUpdate(({ undoableId }) => {
+      const isRunning = expectedId ? undoableId === expectedId : undoableId !== null;
+      return isRunning ? { undoableId: null } : null;
+    });
   }
 
   /** Queues rejected entries again in their original order. The server remembers the old ids, so they get new ones. */

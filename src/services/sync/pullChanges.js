@@ -1,33 +1,57 @@
-import { groupChangesByTurn } from '@keyturn/domain';
+import { findRow, groupChangesByTurn } from '@keyturn/domain';
 import { mergePages } from './mergePages';
 
-/** Acknowledged entries leave the outbox together with the last page, so their work never flickers away. */
-function commitPages(replica, pages) {
-  const { cursor, hasMore } = pages[pages.length - 1];
-  return replica.commitUpdate(({ confirmedState, outbox }) => {
-    const deletedEntryIds = hasMore
-      ? []
-      : outbox.filter(({ status }) => status === 'acknowledged').map(({ id }) => id);
-    if (cursor === confirmedState.cursor && deletedEntryIds.length === 0) return null;
+/**
+ * Returns the `uploads` that the server no longer has, as after a restored backup. Evidence that is
+ * absent from the phone counts only after a reset: otherwise its turn is a summary or out of scope.
+ */
+function listLostUploads(uploads, { turnStatesById }, isReset) {
+  return uploads.filter(({ evidenceId, description }) => {
+    const evidence = findRow(turnStatesById.get(description.turnId)?.evidence ?? [], evidenceId);
+    return evidence ? evidence.uploadState !== 'uploaded' : isReset;
+  });
+}
 
-    const update = { confirmedState: mergePages(confirmedState, pages, replica.member.id) };
-    if (!pages.some((page) => page.requiresReset)) return { ...update, deletedEntryIds };
-    // A restored backup can lack acknowledged work. Sending it again is safe, since an id applies once.
+/**
+ * Acknowledged entries leave the outbox together with the last page, so their work never flickers
+ * away. A reset queues them again: a restored backup can lack them, and an id applies only once.
+ */
+function settleAcknowledgedEntries(ids, { isReset, hasMore }) {
+  if (!isReset) return { deletedEntryIds: hasMore ? [] : ids };
+  return {
+    updatedEntries: ids.map((id) => ({ previousId: id, id, status: 'queued', error: null })),
+  };
+}
+
+/** `finishedUploads` ended before the pull began, so its pages must show them as uploaded. */
+function commitPages(replica, pages, finishedUploads) {
+  const { cursor, hasMore } = pages[pages.length - 1];
+  const isReset = pages.some((page) => page.requiresReset);
+
+  return replica.commitUpdate((state) => {
+    const hasChanges = cursor !== state.confirmedState.cursor;
+    const confirmedState = hasChanges
+      ? mergePages(state.confirmedState, pages, replica.member.id)
+      : state.confirmedState;
+    const acknowledgedIds = state.outbox
+      .filter(({ status }) => status === 'acknowledged')
+      .map(({ id }) => id);
+    const lostUploads = listLostUploads(finishedUploads, confirmedState, isReset);
+    if (!hasChanges && acknowledgedIds.length === 0 && lostUploads.length === 0) return null;
+
     return {
-      ...update,
-      updatedEntries: deletedEntryIds.map((id) => ({
-        previousId: id,
-        id,
-        status: 'queued',
-        error: null,
-      })),
+      confirmedState,
+      ...settleAcknowledgedEntries(acknowledgedIds, { isReset, hasMore }),
+      upsertedUploads: lostUploads.map((upload) => ({ ...upload, status: 'queued' })),
     };
   });
 }
 
 /** Pulls every page. Only a first pull into an empty database commits page by page. */
 export async function pullChanges({ replica, api }, signal) {
-  let { cursor } = replica.getState().confirmedState;
+  const { confirmedState, photoUploads } = replica.getState();
+  const finishedUploads = [...photoUploads.values()].filter(({ status }) => status === 'uploaded');
+  let { cursor } = confirmedState;
   const commitsEachPage = cursor === null;
   let uncommittedPages = [];
   let hasMore = true;
@@ -37,7 +61,7 @@ export async function pullChanges({ replica, api }, signal) {
     ({ cursor, hasMore } = page);
     uncommittedPages.push(page);
     if (commitsEachPage || !hasMore) {
-      await commitPages(replica, uncommittedPages);
+      await commitPages(replica, uncommittedPages, finishedUploads);
       uncommittedPages = [];
     }
   }

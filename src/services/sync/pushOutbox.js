@@ -10,10 +10,10 @@ export function listSendableEntries({ outbox, undoableId }) {
   return outbox.slice(0, endIndex).filter(({ status }) => status === 'queued');
 }
 
-function takeBatch(entries) {
+function takeBatch(entries, maxCount) {
   const mutations = [];
   let batchLength = 0;
-  for (const { id, type, createdAt, args } of entries.slice(0, LIMITS.pushMutationCount)) {
+  for (const { id, type, createdAt, args } of entries.slice(0, maxCount)) {
     const mutation = { id, type, createdAt, args };
     batchLength += JSON.stringify(mutation).length;
     if (batchLength > MAX_BATCH_LENGTH && mutations.length > 0) break;
@@ -42,12 +42,31 @@ function recordResults(state, mutations, results) {
   };
 }
 
+/**
+ * Resolves to the results of `mutations`, or to `null` when they must be sent in smaller batches:
+ * a proxy can have a lower body limit than the API. A single mutation over that limit is rejected,
+ * so that it blocks no later one.
+ */
+async function sendBatch({ api, clock }, mutations, signal) {
+  try {
+    const { results } = await api.pushMutations({ sentAt: clock.getNow(), mutations }, signal);
+    return results;
+  } catch (error) {
+    if (error.status !== 413) throw error;
+    if (mutations.length > 1) return null;
+    const [{ id }] = mutations;
+    return [{ id, status: 'rejected', error: { code: 'mutation_too_large', details: {} } }];
+  }
+}
+
 /** Sends the sendable entries, in as many requests as the limits require, and records the results. */
 export async function pushOutbox({ replica, api, clock }, signal) {
-  let mutations = takeBatch(listSendableEntries(replica.getState()));
+  let maxCount = LIMITS.pushMutationCount;
+  let mutations = takeBatch(listSendableEntries(replica.getState()), maxCount);
   while (mutations.length > 0) {
-    const { results } = await api.pushMutations({ sentAt: clock.getNow(), mutations }, signal);
-    await replica.commitUpdate((state) => recordResults(state, mutations, results));
-    mutations = takeBatch(listSendableEntries(replica.getState()));
+    const results = await sendBatch({ api, clock }, mutations, signal);
+    if (results) await replica.commitUpdate((state) => recordResults(state, mutations, results));
+    else maxCount = Math.floor(mutations.length / 2);
+    mutations = takeBatch(listSendableEntries(replica.getState()), maxCount);
   }
 }

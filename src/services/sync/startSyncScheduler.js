@@ -1,7 +1,17 @@
 import { getBackoffDelay } from '../getBackoffDelay';
 
 const POLL_INTERVAL_MS = 5000;
+/** A cycle that pulls nothing for this long counts as offline, while its request keeps running. */
+const SLOW_CYCLE_MS = 15_000;
 export const UNDO_TIMEOUT_MS = 4000;
+
+function waitAtMost(promise, timeoutMs) {
+  let timeout;
+  const expiry = new Promise((resolve) => {
+    timeout = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([promise, expiry]).finally(() => clearTimeout(timeout));
+}
 
 /**
  * Runs `engine` after each action, on reconnect, on foreground and on an interval, with backoff
@@ -14,11 +24,13 @@ export function startSyncScheduler(engine, onResult) {
   let isForeground = true;
   let runningCycle = null;
   let nextCycle = null;
+  let isCycleSlow = false;
   let syncFailureCount = 0;
   let isUploading = false;
   let uploadFailureCount = 0;
   let nextUploadTime = 0;
   let pollTimeout;
+  let slowCycleTimeout;
   let undoTimeout;
 
   async function uploadPhotos() {
@@ -35,12 +47,24 @@ export function startSyncScheduler(engine, onResult) {
     isUploading = false;
   }
 
+  function watchCycleProgress() {
+    const { cursor } = engine.getState().confirmedState;
+    slowCycleTimeout = setTimeout(() => {
+      isCycleSlow = cursor === engine.getState().confirmedState.cursor;
+      if (isCycleSlow) onResult('unreachable');
+      else watchCycleProgress();
+    }, SLOW_CYCLE_MS);
+  }
+
   async function runCycle() {
     clearTimeout(pollTimeout);
+    watchCycleProgress();
     const errorCode = await engine.runSyncCycle().then(
       () => null,
       (error) => error.code ?? 'unknown',
     );
+    clearTimeout(slowCycleTimeout);
+    isCycleSlow = false;
     runningCycle = null;
     if (isStopped) return;
 
@@ -69,21 +93,26 @@ export function startSyncScheduler(engine, onResult) {
     return nextCycle;
   }
 
-  function syncNow() {
+  function syncWithoutBackoff() {
     nextUploadTime = 0;
     return requestSync();
   }
 
-  async function endUndoTimeout() {
-    clearTimeout(undoTimeout);
-    await engine.endUndoTimeout();
+  /** Replaces a slow cycle with a new one. Resolves when that one has ended or is slow too. */
+  function syncNow() {
+    if (isCycleSlow) engine.abortRequests();
+    return waitAtMost(syncWithoutBackoff(), SLOW_CYCLE_MS);
+  }
+
+  async function endUndoTimeout(undoableId) {
+    await engine.endUndoTimeout(undoableId);
     requestSync();
   }
 
   async function submitActions(actions, options) {
     const undoableId = await engine.submitActions(actions, options);
     clearTimeout(undoTimeout);
-    if (undoableId) undoTimeout = setTimeout(endUndoTimeout, UNDO_TIMEOUT_MS);
+    if (undoableId) undoTimeout = setTimeout(() => endUndoTimeout(undoableId), UNDO_TIMEOUT_MS);
     requestSync();
     return undoableId;
   }
@@ -116,12 +145,13 @@ export function startSyncScheduler(engine, onResult) {
 
     setConnected(isConnected) {
       if (!isConnected) engine.abortRequests();
-      syncNow();
+      syncWithoutBackoff();
     },
 
     stop() {
       isStopped = true;
       clearTimeout(pollTimeout);
+      clearTimeout(slowCycleTimeout);
       clearTimeout(undoTimeout);
       return engine.close();
     },
