@@ -1,4 +1,4 @@
-import { getUnitKey, schema, TURN_FIELDS } from '@keyturn/domain';
+import { getUnitKey, removeUnitPrefix, schema, TURN_FIELDS } from '@keyturn/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,7 +8,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { pickChangedFields } from '../../services/pickChangedFields';
-import { assertNoActiveTurn, stripUnitPrefix } from '../../services/turns/unitLabels';
+import { assertNoActiveTurn } from '../../services/turns/unitLabels';
 import { selectActiveTurnStates } from '../../store/slices/turnSelectors';
 import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
 import { TextField } from '../common';
@@ -29,7 +29,7 @@ export function EditTurnForm({ turn }) {
     defaultValues: { ...initialValues, reason: '' },
     parsers: {
       ...TURN_FORM_PARSERS,
-      unit: (text, field) => TURN_FIELDS.unit(stripUnitPrefix(text), field),
+      unit: (text, field) => TURN_FIELDS.unit(removeUnitPrefix(text.trim()), field),
       reason: (text, field, { readyDate }) =>
         readyDate === initialValues.readyDate ? '' : schema.note(text, field),
     },

@@ -1,17 +1,12 @@
-import { DomainError, getUnitKey } from '@keyturn/domain';
+import { DomainError, getUnitKey, removeUnitPrefix } from '@keyturn/domain';
 
 const UNIT_SEPARATOR_PATTERN = /[,;\t\r\n]/;
-const UNIT_PREFIX_PATTERN = /^((unit|unidad)\s+)?#?\s*/i;
-
-/** Returns `204` for `Unit 204` or `#204`. The app adds the word "Unit" wherever it shows a label. */
-export function stripUnitPrefix(text) {
-  return text.trim().replace(UNIT_PREFIX_PATTERN, '');
-}
 
 /** Returns the distinct unit labels of a typed list or pasted spreadsheet cells. A label may contain spaces. */
 export function splitUnitLabels(text) {
   const unitsByKey = new Map();
-  for (const unit of text.split(UNIT_SEPARATOR_PATTERN).map(stripUnitPrefix)) {
+  for (const cell of text.split(UNIT_SEPARATOR_PATTERN)) {
+    const unit = removeUnitPrefix(cell.trim());
     const key = unit.toLowerCase();
     if (unit !== '' && !unitsByKey.has(key)) unitsByKey.set(key, unit);
   }
