@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 const LONG_EDGE = 1600;
 const JPEG_QUALITY = 0.8;
 const LIBRARY_SELECTION_LIMIT = 10;
+const DENIED_RESULT = { isDenied: true, photoUris: [] };
 
 /** Re-encodes every photo, because iOS library photos can be HEIC, which the server cannot decode. */
 async function encodeJpeg({ uri }) {
@@ -31,8 +32,14 @@ async function encodeAssets(pickerResult) {
 export const photoPicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) return { isDenied: true, photoUris: [] };
-    return encodeAssets(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    if (!granted) return DENIED_RESULT;
+    try {
+      return await encodeAssets(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    } catch (error) {
+      // Before Android 10, launching the camera also asks for the storage permission.
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return DENIED_RESULT;
+      throw error;
+    }
   },
 
   /** The system's photo picker needs no permission. */

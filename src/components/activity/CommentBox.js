@@ -1,26 +1,35 @@
 import { schema } from '@keyturn/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
+import { commentDraftChanged, selectCommentDraft } from '../../store/slices/commentDraftsSlice';
 import { SPACING, TAP_SIZE } from '../../theme';
-import { DiscardGuard, IconButton, Notice, TextField } from '../common';
+import { IconButton, Notice, TextField } from '../common';
 
-/** Adds a comment to the turn `turnId`, then calls `onSent`. */
+/** Adds a comment to the turn `turnId`, then calls `onSent`. An unsent draft is kept in the store. */
 export function CommentBox({ turnId, onSent }) {
   const { t } = useTranslation();
   const sync = useSync();
+  const store = useStore();
   const form = useAppForm({
-    defaultValues: { text: '' },
-    parsers: { text: schema.note },
+    defaultValues: { text: selectCommentDraft(store.getState(), turnId) },
+    // A blank box is no error: it only disables the button.
+    parsers: { text: schema.optionalNote },
     async onSubmit({ text }) {
       await sync.submitActions([{ type: 'addComment', args: { turnId, text } }]);
-      form.reset();
+      form.reset({ text: '' });
       onSent();
     },
   });
-  const isBlank = useWatch({ control: form.control, name: 'text' }).trim() === '';
+  const draft = useWatch({ control: form.control, name: 'text' });
+
+  useEffect(() => {
+    store.dispatch(commentDraftChanged({ turnId, text: draft }));
+  }, [store, turnId, draft]);
 
   return (
     <View style={styles.box}>
@@ -41,11 +50,10 @@ export function CommentBox({ turnId, onSent }) {
           variant="primary"
           icon="arrow-up"
           label={t('activity:comment.send')}
-          isDisabled={isBlank}
+          isDisabled={draft.trim() === ''}
           onPress={form.submit}
         />
       </View>
-      <DiscardGuard form={form} />
     </View>
   );
 }

@@ -15,16 +15,24 @@ export function useCaptureRecovery() {
   const sync = useSync();
   const showToast = useToast();
 
-  function resumePunchItem({ target: { turnId, itemId, draft }, photoUris }) {
+  function resumePunchItem({ target: { turnId, itemId, draft }, photoUris, hasFailed }) {
     const resumedCapture = {
       itemId,
+      hasFailed,
       draft: { ...draft, photoUris: [...draft.photoUris, ...photoUris] },
     };
     navigation.navigate('TurnDetail', { turnId, tab: 'punch', resumedCapture });
   }
 
-  async function resumeInspection({ target: { turnId, itemId }, inspectionId, photoUris }) {
+  async function resumeInspection({
+    target: { turnId, itemId },
+    inspectionId,
+    photoUris,
+    hasFailed,
+  }) {
     navigation.navigate('Inspection', { turnId, inspectionId });
+    if (hasFailed) showToast(t('photos:recoveryFailure'));
+    if (photoUris.length === 0) return;
     await sync.submitActions(
       photoUris.map((photoUri) => ({
         type: 'addInspectionPhoto',
@@ -40,7 +48,6 @@ export function useCaptureRecovery() {
       if (!capture) return;
       if (capture.inspectionId) await resumeInspection(capture);
       else resumePunchItem(capture);
-      if (capture.hasFailed) showToast(t('photos:recoveryFailure'));
     } catch (error) {
       showToast(translateError(t, error));
     }

@@ -11,7 +11,7 @@ import { areRowPropsEqual, PunchRowLayout } from './PunchRowLayout';
 import { useByline } from './useByline';
 
 /** A completed punch item: who and when, its reason or its latest photo, and the upload state. */
-export const DonePunchItemRow = memo(function DonePunchItemRow({ item, onPress }) {
+export const DonePunchItemRow = memo(function DonePunchItemRow({ item, showsArea, onPress }) {
   const { t } = useTranslation();
   const byline = useByline(item.doneBy, item.doneAt);
   const evidence = useSelector((state) => selectItemEvidence(state, item), areRowListsEqual);
@@ -32,6 +32,7 @@ export const DonePunchItemRow = memo(function DonePunchItemRow({ item, onPress }
   return (
     <PunchRowLayout
       item={item}
+      showsArea={showsArea}
       spokenDetails={[byline, reason, uploadStatus?.label]}
       accessibilityHint={t('punch:detailsHint')}
       trailing={thumbnail}

@@ -17,9 +17,9 @@ function getOverlineKey({ done, photoRequired }) {
 
 /**
  * Completes an open punch item with photos or a preset reason, or adds photos to a done one.
- * @param {{item: object, initialDraft?: import('./buildPunchActions').EvidenceDraft, onClose: () => void}} props
+ * @param {{item: object, initialDraft?: import('./buildPunchActions').EvidenceDraft, message?: string, onClose: () => void}} props
  */
-export function EvidenceSheet({ item, initialDraft = EMPTY_DRAFT, onClose }) {
+export function EvidenceSheet({ item, initialDraft = EMPTY_DRAFT, message, onClose }) {
   const { t } = useTranslation();
   const sync = useSync();
   const showToast = useToast();
@@ -50,6 +50,7 @@ export function EvidenceSheet({ item, initialDraft = EMPTY_DRAFT, onClose }) {
       form={{ ...form, hasUnsavedEdits: hasPhotos || note !== '' }}
       overline={t(getOverlineKey(item))}
       title={item.label}
+      message={message}
       submitLabel={t(item.done ? 'common:save' : 'punch:evidence.markDone')}
       submitIcon="checkmark"
       onClose={onClose}

@@ -9,10 +9,16 @@ import { useReworkSource } from './useReworkSource';
  * An open punch item. A rework item shows the note and photos of its failed inspection result.
  * @param {object} props
  * @param {object} props.item
+ * @param {boolean} [props.showsArea] For a list without area headings.
  * @param {(item: object) => void} props.onPress
  * @param {(item: object) => void} [props.onOpenMenu] Adds an options button.
  */
-export const OpenPunchItemRow = memo(function OpenPunchItemRow({ item, onPress, onOpenMenu }) {
+export const OpenPunchItemRow = memo(function OpenPunchItemRow({
+  item,
+  showsArea,
+  onPress,
+  onOpenMenu,
+}) {
   const { t } = useTranslation();
   const rework = useReworkSource(item);
   const badge = item.photoRequired && <Badge tone="info" icon="camera" label={t('photos:photo')} />;
@@ -31,6 +37,7 @@ export const OpenPunchItemRow = memo(function OpenPunchItemRow({ item, onPress, 
   return (
     <PunchRowLayout
       item={item}
+      showsArea={showsArea}
       spokenDetails={[item.photoRequired && t('punch:photoRequired'), rework?.description]}
       badge={badge}
       trailing={menuButton}

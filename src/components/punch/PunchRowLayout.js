@@ -13,6 +13,7 @@ export function areRowPropsEqual({ item, ...props }, { item: nextItem, ...nextPr
  * The check and label of a punch item as one tap target. Other props go to `Touchable`.
  * @param {object} props
  * @param {object} props.item
+ * @param {boolean} [props.showsArea] For a list without area headings.
  * @param {(string|false|undefined)[]} props.spokenDetails Follow the label in the accessible name.
  * @param {React.ReactNode} [props.badge] Beside the label, or below it when space is short.
  * @param {React.ReactNode} [props.trailing] A separate control at the right.
@@ -21,6 +22,7 @@ export function areRowPropsEqual({ item, ...props }, { item: nextItem, ...nextPr
  */
 export function PunchRowLayout({
   item,
+  showsArea = false,
   spokenDetails,
   badge,
   trailing,
@@ -34,7 +36,7 @@ export function PunchRowLayout({
         <Touchable
           role="checkbox"
           aria-checked={item.done}
-          label={[item.label, ...spokenDetails].filter(Boolean).join(', ')}
+          label={[item.label, showsArea && item.area, ...spokenDetails].filter(Boolean).join(', ')}
           style={[styles.target, !trailing && styles.fullWidthTarget]}
           {...touchableProps}
         >
@@ -42,6 +44,11 @@ export function PunchRowLayout({
           <View style={styles.content}>
             <View style={styles.texts}>
               <Text color={item.done ? 'mutedText' : 'text'}>{item.label}</Text>
+              {showsArea && (
+                <Text variant="secondary" color="mutedText">
+                  {item.area}
+                </Text>
+              )}
               {children}
             </View>
             {badge}

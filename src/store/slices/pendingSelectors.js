@@ -1,3 +1,4 @@
+import { groupBy } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectOutbox, selectPhotoUploads } from './outboxSelectors';
 
@@ -21,14 +22,14 @@ function listPendingChanges(outbox, photoUploads) {
 }
 
 function groupByTurn(changes) {
-  const groupsByTurnId = new Map();
-  for (const change of changes) {
-    const { turnId, unit, propertyName } = change.description;
-    if (!groupsByTurnId.has(turnId))
-      groupsByTurnId.set(turnId, { turnId, unit, propertyName, rejected: [], queued: [] });
-    groupsByTurnId.get(turnId)[change.status].push(change);
-  }
-  return [...groupsByTurnId.values()];
+  const changesByTurnId = groupBy(changes, ({ description }) => description.turnId);
+  return [...changesByTurnId].map(([turnId, turnChanges]) => ({
+    turnId,
+    unit: turnChanges[0].description.unit,
+    propertyName: turnChanges[0].description.propertyName,
+    rejected: turnChanges.filter(({ status }) => status === 'rejected'),
+    queued: turnChanges.filter(({ status }) => status === 'queued'),
+  }));
 }
 
 /**
