@@ -1,3 +1,4 @@
+import { seedDemoWorkspace } from './demo/seedDemoWorkspace.js';
 import { DEV_ENVIRONMENT } from './environment.js';
 import { startDevServer } from './startDevServer.js';
 
@@ -9,7 +10,9 @@ try {
   const server = await startDevServer({
     databaseName: databaseUrl.pathname.slice(1) || 'keyturn_dev',
   });
+  await seedDemoWorkspace(server.services);
   console.log(`API: ${server.url}`);
+  console.log(`Mail inbox: ${server.url}/dev/inbox`);
 } catch (error) {
   if (!CONNECTION_ERROR_CODES.includes(error.code)) throw error;
   console.error(
