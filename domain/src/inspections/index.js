@@ -1,6 +1,6 @@
 import { excludeDeleted, sortByOrder } from '../core/index.js';
-import { getPunchProgress, listItemEvidence } from '../punch/index.js';
-import { getDaysToReady } from '../turns/status.js';
+import { listItemEvidence, listOpenPunchItems } from '../punch/index.js';
+import { getDaysToReady, isUnitOccupied } from '../turns/status.js';
 
 function listInspections({ inspections }, kind, state) {
   return excludeDeleted(inspections).filter(
@@ -77,7 +77,7 @@ export function getNextInspectionStep(turnState, kind) {
 
 /**
  * Returns whether an active turn needs an inspector. It is due with a draft or a failed final
- * inspection, in the inspection phase, with a complete punch list, and from its ready date on.
+ * inspection, in the inspection phase, when vacant with no open punch item, and from its ready date on.
  * @param {object} turnState
  * @param {string} today The current date at the property.
  * @returns {'due'|'upcoming'|'passed'}
@@ -88,8 +88,8 @@ export function getInspectionStatus(turnState, today) {
   if (step === 'review') return 'passed';
 
   const { turn } = turnState;
-  const { doneCount, itemCount } = getPunchProgress(turnState);
-  const isPunchComplete = itemCount > 0 && doneCount === itemCount;
+  const isPunchComplete =
+    listOpenPunchItems(turnState).length === 0 && !isUnitOccupied(turn, today);
   const isDue = turn.phase === 'inspection' || isPunchComplete || getDaysToReady(turn, today) <= 0;
   return isDue ? 'due' : 'upcoming';
 }

@@ -11,8 +11,14 @@ import { DraftMenuButton } from './DraftMenuButton';
 import { useChecklistEditor } from './useChecklistEditor';
 import { useSingleFlight } from './useSingleFlight';
 
-/** A draft for a member who may edit it. `rows` come from `buildChecklistRows`. */
-export function EditableChecklist({ turn, inspection, rows }) {
+/** The first row is an area's header. */
+const FIRST_ITEM_INDEX = 1;
+
+/**
+ * A draft for a member who may edit it. `rows` come from `buildChecklistRows`. It opens at the item
+ * `initialResultId`, or else at the first open one.
+ */
+export function EditableChecklist({ turn, inspection, rows, initialResultId }) {
   const { t } = useTranslation();
   const prefersReducedMotion = useReducedMotion();
   const editor = useChecklistEditor(inspection);
@@ -20,6 +26,14 @@ export function EditableChecklist({ turn, inspection, rows }) {
   const listRef = useRef(null);
   const [highlightedId, setHighlightedId] = useState(null);
   const openCount = rows.filter((row) => row.item?.isOpen).length;
+
+  function showInitialItem() {
+    const index = rows.findIndex((row) =>
+      initialResultId ? row.id === initialResultId : row.item?.isOpen,
+    );
+    if (index > FIRST_ITEM_INDEX)
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
 
   function showNextOpenItem() {
     const index = findNextOpenIndex(rows, highlightedId);
@@ -66,6 +80,7 @@ export function EditableChecklist({ turn, inspection, rows }) {
         ref={listRef}
         rows={rows}
         renderRow={renderRow}
+        onLoad={showInitialItem}
         onBulkPass={editor.passResults}
       />
     </Screen>

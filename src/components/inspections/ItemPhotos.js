@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
-import { createId } from '../../services/createId';
 import { RADII, TAP_SIZE, useTheme } from '../../theme';
 import { Icon, Touchable } from '../common';
 import { PermissionNotice } from '../photos/PermissionNotice';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
+import { buildPhotoActions } from './buildPhotoActions';
 import { RemovePhotoSheet } from './RemovePhotoSheet';
 
 function TileButton({ icon, label, tone = 'neutral', onPress }) {
@@ -39,11 +39,7 @@ export function ItemPhotos({ item }) {
   async function addPhotos(source) {
     const photoUris = await capturePhotos(source, { turnId, itemId: resultId });
     if (photoUris.length === 0) return;
-    const actions = photoUris.map((photoUri) => ({
-      type: 'addInspectionPhoto',
-      args: { turnId, resultId, evidence: { id: createId(), type: 'photo' } },
-      photoUri,
-    }));
+    const actions = buildPhotoActions({ turnId, resultId, photoUris });
     await sync.submitActions(actions).catch((error) => showToast(translateError(t, error)));
   }
 

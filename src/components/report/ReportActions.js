@@ -20,7 +20,6 @@ export function ReportActions({ report }) {
         </View>
       )}
       <Button
-        isCompact
         variant="secondary"
         icon="print-outline"
         label={t('report:print')}

@@ -56,26 +56,33 @@ function DiscardedDraft({ turn, kind }) {
   );
 }
 
-function Inspection({ turnState, inspection }) {
+function Inspection({ turnState, inspection, initialResultId }) {
   const { turn } = turnState;
   const canInspect = useSelector((state) => selectCanInspect(state, turn));
   const rows = useMemo(() => buildChecklistRows(turnState, inspection), [turnState, inspection]);
   useReportRedirect(inspection);
 
   if (inspection.deleted) return <DiscardedDraft turn={turn} kind={inspection.kind} />;
-  const Checklist = canInspect ? EditableChecklist : ReadOnlyChecklist;
-  return <Checklist turn={turn} inspection={inspection} rows={rows} />;
+  if (!canInspect) return <ReadOnlyChecklist turn={turn} inspection={inspection} rows={rows} />;
+  return (
+    <EditableChecklist
+      turn={turn}
+      inspection={inspection}
+      rows={rows}
+      initialResultId={initialResultId}
+    />
+  );
 }
 
 export function InspectionScreen({ route }) {
   const { t } = useTranslation();
-  const { turnId, inspectionId } = route.params;
+  const { turnId, inspectionId, resultId } = route.params;
   const title = t('common:phases.inspection');
 
   function renderInspection(turnState) {
     const inspection = findRow(turnState.inspections, inspectionId);
     if (!inspection) return <MissingRecordScreen title={title} />;
-    return <Inspection turnState={turnState} inspection={inspection} />;
+    return <Inspection turnState={turnState} inspection={inspection} initialResultId={resultId} />;
   }
 
   return (

@@ -23,7 +23,6 @@ function renderGridRows(context, item) {
   });
 }
 
-/** Every cell names its inspection, because the rows of one item can continue on the next page. */
 function renderComparisonCell(context, item, { kind, photos, rowIndex }) {
   const { t } = context;
   const photo = photos[rowIndex];
@@ -47,6 +46,14 @@ function renderComparisonRows(context, item) {
     ];
     return html`<div class="row photos comparison">${cells}</div>`;
   });
+}
+
+/** Names the item again, because the row can start a page. */
+function renderContinuation({ t }, { label }, photoRow) {
+  return html`<div class="unbreakable">
+    <p class="continuation muted">${t('report:photos.continued', { label })}</p>
+    ${photoRow}
+  </div>`;
 }
 
 function renderResult({ result, resultLabel }) {
@@ -78,6 +85,6 @@ export function renderReportItem(context, item, headings) {
       </div>
       ${item.note && html`<p class="note">${item.note}</p>`} ${firstPhotoRow}
     </div>
-    ${otherPhotoRows.map((photoRow) => html`<div class="unbreakable">${photoRow}</div>`)}
+    ${otherPhotoRows.map((photoRow) => renderContinuation(context, item, photoRow))}
   `;
 }

@@ -40,6 +40,8 @@ export const REPORT_CSS = `
   .note { margin-top: 3pt; padding-right: 58pt; white-space: pre-line; }
 
   .photos { padding-top: 8pt; }
+  .continuation { padding-top: 6pt; font-size: 8pt; }
+  .continuation + .photos { padding-top: 2pt; }
   .photos img { display: block; max-width: calc((100% - 16pt) / 3); max-height: 174pt; border-radius: 4pt; }
   .placeholder { width: 31%; padding: 24pt 12pt; border: 0.75pt dashed ${colors.mutedText}; border-radius: 4pt; text-align: center; }
   .comparison img { max-width: 100%; }
