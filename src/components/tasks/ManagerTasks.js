@@ -1,99 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { TRADE_ICONS } from '../../config/appearance';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { useFormat } from '../../hooks/useFormat';
 import { usePermission, useWritePermission } from '../../hooks/usePermission';
 import { selectManagerTaskGroups, selectTaskCount } from '../../store/slices/taskSelectors';
-import { selectVendorsById } from '../../store/slices/workspaceSelectors';
-import { EmptyState, SectionedList } from '../common';
-import { describeRequest } from '../extensions/OpenRequestCard';
-import { useStallDescription } from '../vendors/useStallDescription';
+import { selectTurnState } from '../../store/slices/turnSelectors';
+import { EmptyState, MenuSheet, SectionedList } from '../common';
+import { AssignTechSheet } from '../turns/AssignTechSheet';
+import { useMarkReady } from '../turns/useMarkReady';
+import { ManagerTaskRow } from './ManagerTaskRow';
 import { TasksFrame } from './TasksFrame';
-import { TurnTaskRow } from './TurnTaskRow';
 
-function ExtensionTask({ task: { turn, request } }) {
+/** The tasks that are handled on a tab of their turn. The others are handled in a sheet. */
+const TABS_BY_TASK_TYPE = { extension: 'extension', stall: 'vendors' };
+
+function TaskSheet({ task, onMarkReady, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const turnState = useSelector((state) => selectTurnState(state, task.turn.id));
+  if (!turnState) return null;
+
+  const { turn } = turnState;
+  if (task.type === 'unassigned') return <AssignTechSheet turn={turn} onClose={onClose} />;
+  const items = [
+    {
+      label: t('tasks:manager.openUnit'),
+      icon: 'open-outline',
+      onPress: () => navigation.navigate('TurnDetail', { turnId: turn.id }),
+    },
+    {
+      label: t('tasks:manager.markReady'),
+      icon: 'checkmark-done',
+      onPress: () => onMarkReady(turnState),
+    },
+  ];
   return (
-    <TurnTaskRow
-      turn={turn}
-      icon="calendar-outline"
-      tone="warning"
-      detail={`${describeRequest(t, turn, request)}: ${request.reason}`}
-      onPress={() => navigation.navigate('TurnDetail', { turnId: turn.id, tab: 'extension' })}
-    />
+    <MenuSheet title={t('common:unit', { unit: turn.unit })} items={items} onClose={onClose} />
   );
-}
-
-function StallTask({ task: { turn, assignment, cause } }) {
-  const navigation = useNavigation();
-  const vendor = useSelector((state) => selectVendorsById(state)[assignment.vendorId]);
-  const stallDescription = useStallDescription(assignment, cause);
-  return (
-    <TurnTaskRow
-      turn={turn}
-      icon={TRADE_ICONS[assignment.trade]}
-      tone="danger"
-      detail={`${vendor.name} · ${stallDescription}`}
-      detailColor="danger"
-      onPress={() => navigation.navigate('TurnDetail', { turnId: turn.id, tab: 'vendors' })}
-    />
-  );
-}
-
-function UnassignedTask({ task: { turn } }) {
-  const { t } = useTranslation();
-  const { formatWeekdayDate } = useFormat();
-  const navigation = useNavigation();
-  const canEditTurn = useWritePermission('editTurn');
-  return (
-    <TurnTaskRow
-      turn={turn}
-      icon="person-add-outline"
-      tone="info"
-      detail={t('tasks:manager.moveOut', { date: formatWeekdayDate(turn.moveOutDate) })}
-      onPress={() =>
-        navigation.navigate(canEditTurn ? 'TurnForm' : 'TurnDetail', { turnId: turn.id })
-      }
-    />
-  );
-}
-
-function UnblockedTask({ task: { turn } }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <TurnTaskRow
-      turn={turn}
-      icon="checkmark-done"
-      tone="success"
-      detail={t('tasks:manager.unblocked', { phase: t(`common:phases.${turn.phase}`) })}
-      onPress={() => navigation.navigate('TurnDetail', { turnId: turn.id })}
-    />
-  );
-}
-
-const COMPONENTS_BY_TYPE = {
-  extension: ExtensionTask,
-  stall: StallTask,
-  unassigned: UnassignedTask,
-  unblocked: UnblockedTask,
-};
-
-function renderTask(task) {
-  const Task = COMPONENTS_BY_TYPE[task.type];
-  return <Task task={task} />;
 }
 
 /** What waits on a PM, SM or RM. */
 export function ManagerTasks() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const groups = useFocusedSelector(selectManagerTaskGroups);
   const taskCount = useFocusedSelector(selectTaskCount);
-  const canEditTurns = usePermission('editTurn');
+  const emptyMessageKey = usePermission('editTurn') ? 'emptyMessage' : 'regionalEmptyMessage';
+  const canEditTurn = useWritePermission('editTurn');
+  const { markReady, readySheet } = useMarkReady();
+  const [sheetTask, setSheetTask] = useState(null);
+
   const sections = useMemo(
     () =>
       groups.map(({ type, tasks }) => ({
@@ -103,23 +60,33 @@ export function ManagerTasks() {
       })),
     [groups, t],
   );
+  const openTask = useCallback(
+    (task) => {
+      const tab = TABS_BY_TASK_TYPE[task.type];
+      if (!tab && canEditTurn) setSheetTask(task);
+      else navigation.navigate('TurnDetail', { turnId: task.turn.id, tab });
+    },
+    [canEditTurn, navigation],
+  );
 
   return (
     <TasksFrame summary={taskCount > 0 && t('tasks:manager.summary', { count: taskCount })}>
       <SectionedList
         sections={sections}
-        renderRow={renderTask}
+        renderRow={(task) => <ManagerTaskRow task={task} onPress={openTask} />}
         emptyState={
           <EmptyState
             icon="checkmark-done"
             tone="success"
             title={t('tasks:manager.emptyTitle')}
-            message={t(
-              canEditTurns ? 'tasks:manager.emptyMessage' : 'tasks:manager.regionalEmptyMessage',
-            )}
+            message={t(`tasks:manager.${emptyMessageKey}`)}
           />
         }
       />
+      {sheetTask && (
+        <TaskSheet task={sheetTask} onMarkReady={markReady} onClose={() => setSheetTask(null)} />
+      )}
+      {readySheet}
     </TasksFrame>
   );
 }

@@ -11,6 +11,8 @@ export function TurnTaskRow({ turn, ...rowProps }) {
   const { t } = useTranslation();
   const property = useSelector((state) => selectPropertiesById(state)[turn.propertyId]);
   const daysToReady = getDaysToReady(turn, useToday(turn.propertyId));
+  // A covered list keeps its rows, even after their property has left the member's scope.
+  if (!property) return null;
   return (
     <SummaryRow
       title={t('common:unit', { unit: turn.unit })}
