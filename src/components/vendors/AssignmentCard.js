@@ -29,7 +29,10 @@ function AssignmentProgress({ assignment, stallCause }) {
         {t(`common:vendorStatuses.${assignment.status}`)}
         {' · '}
         <Text variant="secondary" color={stallCause ? 'danger' : 'mutedText'}>
-          {stallDescription ?? formatDateTime(assignment.statusChangedAt)}
+          {stallDescription ??
+            t('vendors:assignment.lastUpdate', {
+              time: formatDateTime(assignment.statusChangedAt),
+            })}
         </Text>
       </Text>
     </>
@@ -42,10 +45,11 @@ export function AssignmentCard({ turn, assignment, stallCause, canManage }) {
   const { formatWeekdayDate } = useFormat();
   const vendor = useSelector((state) => selectVendorsById(state)[assignment.vendorId]);
   const contactMethods = useContactMethods(vendor);
-  const stepStatus = useStatusStep();
+  const { stepStatus, isThrottled } = useStatusStep();
   const { trade, scheduledDate, note } = assignment;
   const nextStatus = getNextVendorStatus(assignment.status);
   const contactItems = nextStatus ? [] : contactMethods;
+  const hasAllContactMethods = Boolean(vendor.phone && vendor.contactEmail);
   const hasMenu = canManage || contactItems.length > 0;
 
   function stepTo(toStatus) {
@@ -100,7 +104,9 @@ export function AssignmentCard({ turn, assignment, stallCause, canManage }) {
                   variant="tinted"
                   label={t(`vendors:stepTo.${nextStatus}`)}
                   accessibilityLabel={`${t(`vendors:stepTo.${nextStatus}`)}, ${vendor.name}`}
-                  style={styles.stepButton}
+                  icon={hasAllContactMethods ? undefined : 'arrow-forward'}
+                  isDisabled={isThrottled}
+                  style={hasAllContactMethods && styles.narrowButton}
                   onPress={() => stepTo(nextStatus)}
                 />
               )}
@@ -118,5 +124,5 @@ const styles = StyleSheet.create({
   note: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.medium },
   body: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.medium },
   // The width of a two-line label, so that the button fits beside three contact buttons.
-  stepButton: { flexBasis: 128 },
+  narrowButton: { flexBasis: 128 },
 });

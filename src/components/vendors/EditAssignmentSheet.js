@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
+import { pickChangedFields } from '../../services/pickChangedFields';
 import { FormSheet } from '../common';
-import { pickChangedFields } from './pickChangedFields';
 import { VisitFields } from './VisitFields';
 
 export function EditAssignmentSheet({ turn, assignment, vendorName, onClose }) {

@@ -8,7 +8,7 @@ import { useStatusStep } from './useStatusStep';
 /** Steps a Vendor's open job forward. The last step asks first, since a Vendor cannot step back. */
 export function JobStepButton({ job }) {
   const { t } = useTranslation();
-  const stepStatus = useStatusStep();
+  const { stepStatus, isThrottled } = useStatusStep();
   const [isConfirming, setIsConfirming] = useState(false);
   const nextStatus = getNextVendorStatus(job.assignment.status);
 
@@ -21,6 +21,7 @@ export function JobStepButton({ job }) {
       <Button
         icon="checkmark"
         label={t(`vendors:job.stepTo.${nextStatus}`)}
+        isDisabled={isThrottled}
         style={styles.button}
         onPress={nextStatus === 'completed' ? () => setIsConfirming(true) : stepForward}
       />

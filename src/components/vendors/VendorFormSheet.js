@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
 import { createId } from '../../services/createId';
+import { pickChangedFields } from '../../services/pickChangedFields';
 import { EmailField, FormSheet, TextField } from '../common';
-import { pickChangedFields } from './pickChangedFields';
 import { TradeField } from './TradeField';
 
 /**

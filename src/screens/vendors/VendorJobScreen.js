@@ -46,7 +46,7 @@ export function VendorJobScreen({ route, navigation }) {
   const property = useSelector((state) => selectPropertiesById(state)[turn?.propertyId]);
   const today = useToday(turn?.propertyId);
   const canStep = useWritePermission('advanceVendorStatus');
-  if (!turnState) return <MissingRecordScreen title={t('vendors:job.title')} />;
+  if (!turnState || !property) return <MissingRecordScreen title={t('vendors:job.title')} />;
 
   const header = (
     <ScreenHeader title={t('common:unit', { unit: turn.unit })} subtitle={property.name} />
