@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Avatar, Card, Icon, Text } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
-import { useByline } from './useByline';
+import { useAuthor } from './useAuthor';
 
 /** Returns "3 more days requested", counted from the turn's current ready date. */
 export function describeRequest(t, turn, request) {
@@ -42,7 +42,7 @@ function Author({ name, text }) {
 function Escalation({ request }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { name } = useByline(request.escalatedBy);
+  const { name } = useAuthor(request.escalatedBy);
   return (
     <View style={[styles.escalation, { borderColor: colors.border }]}>
       {Boolean(request.decisionNote) && <Text>{request.decisionNote}</Text>}
@@ -54,7 +54,7 @@ function Escalation({ request }) {
 /** A pending or escalated request: both dates, the reason and who asked. */
 export function OpenRequestCard({ turn, request }) {
   const { t } = useTranslation();
-  const { name, byline } = useByline(request.requestedBy, request.requestedAt);
+  const { name, byline } = useAuthor(request.requestedBy, request.requestedAt);
   return (
     <Card>
       <View style={styles.row}>

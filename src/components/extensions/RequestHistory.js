@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { SPACING } from '../../theme';
 import { RowGroup, Section, Text } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
-import { useByline } from './useByline';
+import { useAuthor } from './useAuthor';
 
 function Remark({ name, text }) {
   if (!text) return null;
@@ -18,8 +18,8 @@ function Remark({ name, text }) {
 
 function ClosedRequestRow({ request }) {
   const { formatDate } = useFormat();
-  const requester = useByline(request.requestedBy);
-  const decider = useByline(request.decidedBy, request.decidedAt);
+  const requester = useAuthor(request.requestedBy);
+  const decider = useAuthor(request.decidedBy, request.decidedAt);
   return (
     <View style={styles.row}>
       <View style={styles.header}>

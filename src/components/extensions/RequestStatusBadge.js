@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../common';
 
-export const REQUEST_STATUS_APPEARANCE = {
+const REQUEST_STATUS_APPEARANCE = {
   pending: { tone: 'warning', icon: 'time' },
   escalated: { tone: 'warning', icon: 'arrow-up-circle' },
   approved: { tone: 'success', icon: 'checkmark-circle' },

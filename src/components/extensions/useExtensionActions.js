@@ -6,10 +6,12 @@ import {
 } from '@keyturn/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useWritePermission } from '../../hooks/usePermission';
 import { useSync } from '../../hooks/useServices';
 import { selectMember } from '../../store/slices/workspaceSelectors';
+import { SPACING } from '../../theme';
 import { Button, ConfirmSheet } from '../common';
 import { DecisionSheet } from './DecisionSheet';
 import { RequestExtensionSheet } from './RequestExtensionSheet';
@@ -66,6 +68,7 @@ export function useExtensionActions(turn, openRequest) {
         key={command}
         variant={PRIMARY_COMMANDS.includes(command) ? 'primary' : 'secondary'}
         label={t(`extensions:${command}.button`)}
+        style={styles.button}
         onPress={() => setSelection({ command, request: openRequest })}
       />
     )),
@@ -74,3 +77,8 @@ export function useExtensionActions(turn, openRequest) {
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  // Three decisions fit in one row at a width of 320 pt.
+  button: { paddingHorizontal: SPACING.small },
+});

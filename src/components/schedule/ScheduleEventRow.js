@@ -22,19 +22,20 @@ const MILESTONE_APPEARANCE = {
 };
 
 /** Adds the unit, the property and the date of an overdue event. Other props go to `SummaryRow`. */
-function EventRow({ event, tab, label, tone, description, ...rowProps }) {
+function EventRow({ event, tab, label, tone, ...rowProps }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const { turn, date, isOverdue } = event;
   const property = useSelector((state) => selectPropertiesById(state)[turn.propertyId]);
-  const overdueText = isOverdue && t('schedule:wasDue', { date: formatDate(date) });
+  // A covered list keeps its rows, even after their property has left the member's scope.
+  if (!property) return null;
+
   return (
     <SummaryRow
       tone={isOverdue ? 'danger' : tone}
       title={`${t('common:unit', { unit: turn.unit })} · ${label}`}
-      subtitle={property.name}
-      detail={[description, overdueText].filter(Boolean).join(' · ')}
+      subtitle={isOverdue ? `${property.name} · ${formatDate(date)}` : property.name}
       onPress={() => navigation.navigate('TurnDetail', { turnId: turn.id, tab })}
       {...rowProps}
     />
@@ -45,6 +46,7 @@ function VisitRow({ event, isStalled }) {
   const { t } = useTranslation();
   const { assignment } = event;
   const vendor = useSelector((state) => selectVendorsById(state)[assignment.vendorId]);
+  if (!vendor) return null;
   return (
     <EventRow
       event={event}
@@ -52,7 +54,7 @@ function VisitRow({ event, isStalled }) {
       icon={TRADE_ICONS[assignment.trade]}
       tone="info"
       label={t(`common:trades.${assignment.trade}`)}
-      description={`${vendor.name} · ${t(`common:vendorStatuses.${assignment.status}`)}`}
+      detail={`${vendor.name} · ${t(`common:vendorStatuses.${assignment.status}`)}`}
       badge={isStalled && <AssignmentBadge isStalled assignment={assignment} />}
       statusLabel={isStalled && t('vendors:stall.badge')}
     />
@@ -70,7 +72,7 @@ function MilestoneRow({ event }) {
       event={event}
       {...MILESTONE_APPEARANCE[type]}
       label={t(`schedule:events.${type}`)}
-      description={`${tech?.name ?? t('schedule:noTech')} · ${t(`common:phases.${turn.phase}`)}`}
+      detail={`${tech?.name ?? t('schedule:noTech')} · ${t(`common:phases.${turn.phase}`)}`}
       badge={riskLabel && <Badge tone="danger" icon="warning" label={riskLabel} />}
       statusLabel={riskLabel}
     />

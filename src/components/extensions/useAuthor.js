@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectMembersById } from '../../store/slices/workspaceSelectors';
 
 /** Returns a member's `name`, and a `byline` such as "Luis Ortega · Tech · 8:50 AM". */
-export function useByline(memberId, instant) {
+export function useAuthor(memberId, instant) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const member = useSelector((state) => selectMembersById(state)[memberId]);

@@ -1,0 +1,121 @@
+import { PHASE_SEQUENCE } from '@keyturn/domain';
+import { getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
+import { screen } from '@testing-library/react-native';
+import { createTeam } from '../../../dev/testing/createTeam';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { assignVendor } from '../../../dev/testing/scheduleSteps';
+
+let team;
+
+beforeEach(() => {
+  team = createTeam();
+});
+
+const openSchedule = () =>
+  renderApp({ server: team.server, member: team.serviceManager, route: ['Schedule'] });
+const listEventTitles = () => screen.getAllByText(/^Unit /).map(({ props }) => props.children);
+
+async function selectFilter(user, filterName, optionName) {
+  await user.press(screen.getByRole('checkbox', { name: filterName }));
+  await user.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+function markReady(turn) {
+  PHASE_SEQUENCE.slice(1).forEach((toPhase, index) =>
+    team.server.applyMutation(team.manager, 'setTurnPhase', {
+      turnId: turn.id,
+      fromPhase: PHASE_SEQUENCE[index],
+      toPhase,
+    }),
+  );
+}
+
+it('lists move-outs, vendor visits, ready dates and move-ins by date', async () => {
+  const turn = team.createTurn({
+    moveOutDate: getRelativeDate(0),
+    readyDate: getRelativeDate(5),
+    moveInDate: getRelativeDate(7),
+  });
+  assignVendor(team, turn, { scheduledDate: getRelativeDate(5) });
+  team.createTurn({ unit: '310', readyDate: getRelativeDate(2) });
+
+  await openSchedule();
+
+  expect(listEventTitles()).toEqual([
+    'Unit 204 · Move-out',
+    'Unit 310 · Ready date',
+    'Unit 204 · Paint',
+    'Unit 204 · Ready date',
+    'Unit 204 · Move-in',
+  ]);
+});
+
+it('keeps only unfinished work from earlier days, under Overdue', async () => {
+  const turn = team.createTurn({ readyDate: getRelativeDate(-1) });
+  assignVendor(team, turn, { scheduledDate: getRelativeDate(-2) });
+  assignVendor(team, turn, {
+    scheduledDate: getRelativeDate(-2),
+    trade: 'pest',
+    status: 'completed',
+  });
+
+  await openSchedule();
+
+  expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
+  expect(listEventTitles()).toEqual(['Unit 204 · Paint', 'Unit 204 · Ready date']);
+});
+
+it('keeps only the move-in of a ready turn', async () => {
+  markReady(team.createTurn({ punchItems: [], moveInDate: getRelativeDate(7) }));
+
+  await openSchedule();
+
+  expect(listEventTitles()).toEqual(['Unit 204 · Move-in']);
+});
+
+it('omits a cancelled turn', async () => {
+  const turn = team.createTurn({ moveInDate: getRelativeDate(7) });
+  team.server.applyMutation(team.manager, 'cancelTurn', { turnId: turn.id });
+
+  await openSchedule();
+
+  expect(screen.getByText('Nothing scheduled')).toBeOnTheScreen();
+});
+
+it("filters to one vendor's visits", async () => {
+  assignVendor(team, team.createTurn(), { scheduledDate: getRelativeDate(1) });
+  const { user } = await openSchedule();
+
+  await selectFilter(user, /^Filter by vendor/, 'Brightline Painting');
+
+  expect(listEventTitles()).toEqual(['Unit 204 · Paint']);
+});
+
+it("filters to one tech's turns", async () => {
+  team.createTurn();
+  team.createTurn({ unit: '310', techId: null });
+  const { user } = await openSchedule();
+
+  await selectFilter(user, /^Filter by tech/, 'Luis Ortega');
+
+  expect(listEventTitles()).toEqual(['Unit 204 · Ready date']);
+});
+
+it('clears a filter that matches nothing', async () => {
+  team.createTurn();
+  const { user } = await openSchedule();
+  await selectFilter(user, /^Filter by vendor/, 'Brightline Painting');
+
+  await user.press(screen.getByRole('button', { name: 'Clear filters' }));
+
+  expect(listEventTitles()).toEqual(['Unit 204 · Ready date']);
+});
+
+it('opens a visit on the Vendors tab', async () => {
+  assignVendor(team, team.createTurn(), { scheduledDate: getRelativeDate(1) });
+  const { user } = await openSchedule();
+
+  await user.press(screen.getByRole('button', { name: /^Unit 204 · Paint/ }));
+
+  expect(await screen.findByRole('tab', { name: 'Vendors', selected: true })).toBeOnTheScreen();
+});
