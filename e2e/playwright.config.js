@@ -14,7 +14,7 @@ function findChromium() {
 
 // PREVIEW_URL selects a preview that is already running, which skips the export.
 const previewServer = {
-  command: `npx expo export --platform web --output-dir dist && npx serve dist --listen tcp://127.0.0.1:${PREVIEW_PORT} --no-clipboard`,
+  command: `npx expo export --platform web --output-dir dist && npx serve dist --single --listen tcp://127.0.0.1:${PREVIEW_PORT} --no-clipboard`,
   cwd: '../dev',
   env: { EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
   url: `http://127.0.0.1:${PREVIEW_PORT}`,

@@ -67,7 +67,7 @@ export function Sheet({
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
         aria-label={title}
         aria-hidden={isCovered}
         style={StyleSheet.absoluteFill}
