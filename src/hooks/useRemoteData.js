@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectIsOffline } from '../store/slices/syncSlice';
 
 /**
- * Loads data that sync does not carry, whenever the screen gains focus or the connection changes.
+ * Loads data that sync does not carry, whenever the screen gains focus or the connection returns.
  * A failed reload keeps the previous `data`.
  * @param {() => Promise<*>} loadData Must keep its identity between renders.
  * @returns {{data: *, error: Error|null, isLoading: boolean, reload: () => Promise<void>}}

@@ -13,6 +13,8 @@ export function WorkspaceSheet({ onJoin, onClose }) {
   const { sessionManager } = useServices();
   const member = useSelector(selectMember);
   const memberships = useSelector(selectMemberships);
+  const hasUnsentWork =
+    memberships.length > 1 && memberships.some(({ unsentCount }) => unsentCount > 0);
   const [openingMemberId, setOpeningMemberId] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -39,6 +41,7 @@ export function WorkspaceSheet({ onJoin, onClose }) {
   return (
     <Sheet
       title={t('settings:workspaces.title')}
+      message={hasUnsentWork ? t('settings:workspaces.unsentHint') : undefined}
       actions={
         <Button
           variant="secondary"

@@ -1,0 +1,176 @@
+import { HOUR_MS } from '@keyturn/domain';
+import {
+  createEmail,
+  createWorkspace,
+  TEST_PASSWORD,
+} from '../../server/test/support/workspaces.js';
+import { fillFields, openSettings, pressButton, readCode } from '../support/accounts.js';
+import { expect, test } from '../support/test.js';
+
+const DARK_SURFACES = ['rgb(17, 17, 19)', 'rgb(29, 29, 32)'];
+
+/** Runs in the page. Returns the opaque background colour at the middle of the left edge. */
+function getSurfaceColor() {
+  return document
+    .elementsFromPoint(2, window.innerHeight / 2)
+    .map((element) => getComputedStyle(element).backgroundColor)
+    .find((color) => color.startsWith('rgb('));
+}
+
+async function startSignUp(page, email) {
+  await pressButton(page, 'Create a workspace');
+  await fillFields(page, {
+    'Your name': 'Priya Shah',
+    'Workspace name': 'Northgate Living',
+    'E-mail': email,
+  });
+}
+
+test('a new user signs up as property manager and is asked for a first property', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await startSignUp(page, createEmail());
+  await fillFields(page, { Password: TEST_PASSWORD });
+
+  await pressButton(page, 'Start free trial');
+
+  await expect(page.getByRole('button', { name: 'Add your first property' })).toBeVisible();
+  await openSettings(page);
+  await expect(
+    page.getByRole('button', { name: 'Account, Priya Shah, Property manager' }),
+  ).toBeVisible();
+});
+
+test('a new user signs up with an e-mailed code', async ({ server, openDevice }) => {
+  const email = createEmail();
+  const page = await openDevice();
+  await startSignUp(page, email);
+  await pressButton(page, 'E-mail me a code instead');
+  await fillFields(page, { '6-digit code': await readCode(server, email) });
+
+  await pressButton(page, 'Start free trial');
+
+  await expect(page.getByRole('button', { name: 'Add your first property' })).toBeVisible();
+});
+
+test('a tech signs in with an e-mailed code', async ({ server, team, openDevice }) => {
+  const { email } = team.tech.member;
+  await team.createTurn();
+  const page = await openDevice();
+  await fillFields(page, { 'E-mail': email.toUpperCase() });
+  await pressButton(page, 'E-mail me a code');
+  await pressButton(page, 'Send code');
+  await fillFields(page, { '6-digit code': await readCode(server, email) });
+
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByRole('button', { name: /^Unit 204/ })).toBeVisible();
+});
+
+test('a password reset signs out the other phone, which accepts the new password', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  const { email } = team.tech.member;
+  const otherPage = await openDevice(team.tech);
+  const page = await openDevice();
+  await fillFields(page, { 'E-mail': email });
+  await pressButton(page, 'Forgot password');
+  await pressButton(page, 'Send code');
+  await fillFields(page, {
+    '6-digit code': await readCode(server, email),
+    'New password': 'a new password',
+  });
+
+  await pressButton(page, 'Save and sign in');
+
+  await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
+  await expect(otherPage.getByText('Please sign in again.')).toBeVisible();
+  await fillFields(otherPage, { Password: 'a new password' });
+  await pressButton(otherPage, 'Sign in');
+  await expect(otherPage.getByRole('tab', { name: 'Board' })).toBeVisible();
+});
+
+test('a user stays signed in when the response to a token refresh is lost', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice(team.tech);
+  await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
+  await page.goto('about:blank');
+  await team.createTurn();
+  server.services.clock.advance(2 * HOUR_MS);
+  await page.route('**/auth/refresh', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  const lostResponse = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/auth/refresh'),
+  );
+
+  await page.goto('/');
+
+  await lostResponse;
+  await expect(page.getByRole('button', { name: /^Unit 204/ })).toBeVisible();
+});
+
+test('the last property manager deletes the workspace with the account', async ({
+  server,
+  openDevice,
+}) => {
+  const manager = await createWorkspace(server);
+  const page = await openDevice(manager);
+  await openSettings(page, /^Account/);
+  await pressButton(page, 'Delete account');
+  await pressButton(page.getByRole('dialog'), 'Delete account');
+  await fillFields(page, { 'Or type DELETE to delete everything': 'DELETE' });
+
+  await pressButton(page, 'Delete workspace and account');
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  expect(
+    await server.services.database('workspaces').where({ id: manager.member.workspaceId }),
+  ).toEqual([]);
+});
+
+test('dark mode set in Settings applies to every tab and pushed screen', async ({
+  team,
+  openDevice,
+}) => {
+  await team.createTurn();
+  const page = await openDevice(team.manager, { colorScheme: 'light' });
+  const expectDarkSurface = () =>
+    expect(async () =>
+      expect(DARK_SURFACES).toContain(await page.evaluate(getSurfaceColor)),
+    ).toPass();
+  await openSettings(page, /^Theme/);
+
+  await page.getByRole('radio', { name: 'Dark' }).click();
+
+  const rowNames = [
+    /^Account/,
+    /^Properties/,
+    /^Vendors/,
+    /^Team/,
+    /^History/,
+    /^Subscription/,
+    /^Pending changes/,
+  ];
+  for (const rowName of rowNames) {
+    await pressButton(page, rowName);
+    await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
+    await expectDarkSurface();
+    await pressButton(page, 'Back');
+  }
+  for (const name of ['Settings', 'Inspections', 'My Tasks', 'Board']) {
+    await page.getByRole('tab', { name }).click();
+    await expectDarkSurface();
+  }
+  await pressButton(page, /^Unit 204/);
+  for (const name of ['Punch', 'Vendors', 'Activity', 'Extension']) {
+    await page.getByRole('tab', { name }).click();
+    await expectDarkSurface();
+  }
+});

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { createTeam } from '../../../dev/testing/createTeam';
+import { fillFields, pressControl } from '../../../dev/testing/formActions';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { listRequestBodies, stubAccount, stubRouteError } from '../../../dev/testing/stubRoutes';
+
+let server, manager;
+
+async function renderAccount(accountFields) {
+  const account = stubAccount(server, manager, accountFields);
+  await renderApp({ server, member: manager, route: ['Account'] });
+  return account;
+}
+
+beforeEach(() => {
+  ({ server, manager } = createTeam());
+});
+
+describe('AccountScreen', () => {
+  it('shows a changed name', async () => {
+    server.handleRoute('PATCH /account', ({ body }) => server.updateMember(manager, body));
+    await renderAccount();
+    await pressControl('Your name, Priya Shah');
+    await fillFields({ 'Your name': 'Priya Patel' });
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: 'Your name, Priya Patel' })).toBeOnTheScreen();
+  });
+
+  it('reports a wrong current password', async () => {
+    stubRouteError(server, 'POST /account/password', { status: 422, code: 'wrong_password' });
+    await renderAccount();
+    await pressControl('Change password');
+    await fillFields({ 'Current password': 'a guess', 'New password': 'a new password' });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText("That isn't your current password.")).toBeOnTheScreen();
+  });
+
+  it('sets a first password without a current one', async () => {
+    server.handleRoute('POST /account/password', () => undefined);
+    await renderAccount({ hasPassword: false });
+    await pressControl('Set a password');
+    await fillFields({ 'New password': 'a new password' });
+
+    await pressControl('Save');
+
+    await screen.findByText('Password saved');
+    expect(listRequestBodies(server, 'POST /account/password')).toEqual([
+      { password: 'a new password' },
+    ]);
+  });
+
+  it('confirms the address with a code', async () => {
+    const account = await renderAccount({ emailVerifiedAt: null });
+    server.handleRoute('POST /auth/code/request', () => undefined);
+    server.handleRoute('POST /account/email/verify', () =>
+      Object.assign(account, { emailVerifiedAt: '2027-01-09T09:00:00.000Z' }),
+    );
+    await pressControl('E-mail me a code');
+    await fillFields({ '6-digit code': '123456' });
+
+    await pressControl('Confirm address');
+
+    expect(await screen.findByText('Confirmed e-mail')).toBeOnTheScreen();
+  });
+
+  it('says that changes need a connection', async () => {
+    server.setOnline(false);
+
+    await renderAccount();
+
+    expect(await screen.findByText(/Changes to your account need a connection/)).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion by the last property manager', () => {
+  beforeEach(async () => {
+    stubRouteError(server, 'DELETE /account', {
+      status: 409,
+      code: 'last_manager',
+      details: { workspaceNames: ['Northgate Living'] },
+    });
+    await renderAccount();
+    await pressControl('Delete account');
+    await screen.findByText('Delete your account?');
+    await pressControl('Delete account');
+    await screen.findByText(/^Make a teammate property manager of Northgate Living first/);
+    server.handleRoute('DELETE /account', () => undefined);
+  });
+
+  it('offers to hand the workspace over', async () => {
+    await pressControl('Hand over to a teammate');
+
+    expect(await screen.findByRole('heading', { name: 'Team' })).toBeOnTheScreen();
+  });
+
+  it('deletes no workspace without the typed confirmation', async () => {
+    await pressControl('Delete workspace and account');
+
+    await screen.findByText('Type DELETE to confirm.');
+    expect(listRequestBodies(server, 'DELETE /account')).toEqual([{ deletesWorkspaces: false }]);
+  });
+
+  it('deletes the workspace after the typed confirmation', async () => {
+    await fillFields({ 'Or type DELETE to delete everything': 'delete' });
+
+    await pressControl('Delete workspace and account');
+
+    await screen.findByText(/^Your account was deleted/);
+    expect(listRequestBodies(server, 'DELETE /account')[1]).toEqual({ deletesWorkspaces: true });
+  });
+});

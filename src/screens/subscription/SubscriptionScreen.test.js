@@ -1,0 +1,147 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { createTeam } from '../../../dev/testing/createTeam';
+import { pressControl } from '../../../dev/testing/formActions';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { stubRouteError } from '../../../dev/testing/stubRoutes';
+
+const PURCHASE_ROUTE = 'POST /billing/purchases';
+
+let team, server;
+
+async function renderSubscription(member = team.manager) {
+  const { services, syncNow } = await renderApp({ server, member, route: ['Subscription'] });
+  return { billing: services.billing, syncNow };
+}
+
+function acceptPurchases() {
+  server.handleRoute(PURCHASE_ROUTE, () => {
+    server.updateWorkspace({ subscriptionState: 'active' });
+    return { subscriptionState: 'active' };
+  });
+}
+
+beforeEach(() => {
+  team = createTeam();
+  ({ server } = team);
+  acceptPurchases();
+});
+
+describe('subscription state', () => {
+  it.each([
+    [12, '12 days left'],
+    [1, '1 day left'],
+    [0, 'Ends today'],
+  ])('shows a trial that ends in %i days', async (dayCount, expectedTitle) => {
+    server.updateWorkspace({
+      trialEndsAt: dayjs().add(dayCount, 'day').endOf('day').toISOString(),
+    });
+
+    await renderSubscription();
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['tech', 'Ask Priya Shah, who manages the subscription.'],
+    ['vendorMember', 'Ask the property manager about the subscription.'],
+  ])('tells the %s whom to ask instead of offering a plan', async (memberKey, expectedText) => {
+    server.updateWorkspace({ subscriptionState: 'lapsed' });
+
+    await renderSubscription(team[memberKey]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText('Renew subscription')).toBeNull();
+  });
+});
+
+describe('purchase', () => {
+  it('buys the chosen plan and finishes its transaction', async () => {
+    const { billing } = await renderSubscription();
+    await pressControl('Yearly, $790.00 a year', 'radio');
+
+    await pressControl('Subscribe');
+
+    await screen.findByText("You're all set");
+    expect(billing.purchases).toEqual([
+      { purchaseToken: expect.stringMatching(/^fake-yearly-/), isFinished: true },
+    ]);
+  });
+
+  it('stays on trial when the store refuses the payment', async () => {
+    const { billing } = await renderSubscription();
+    billing.setPurchaseOutcome('refused');
+
+    await pressControl('Subscribe');
+
+    await screen.findByText(/^The store didn't accept the payment/);
+    expect(screen.getByText('Free trial')).toBeOnTheScreen();
+  });
+
+  it("shows no error when the user closes the store's sheet", async () => {
+    const { billing } = await renderSubscription();
+    billing.setPurchaseOutcome('cancelled');
+
+    await pressControl('Subscribe');
+
+    await screen.findByRole('button', { name: 'Subscribe', busy: false });
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('charges nothing while the server is unreachable', async () => {
+    const { billing } = await renderSubscription();
+    server.setOnline(false);
+
+    await pressControl('Subscribe');
+
+    await screen.findByText("Can't reach server, try again");
+    expect(billing.purchases).toEqual([]);
+  });
+
+  it('does not finish a transaction that the server rejects', async () => {
+    stubRouteError(server, PURCHASE_ROUTE, { status: 409, code: 'purchase_in_use' });
+    const { billing } = await renderSubscription();
+
+    await pressControl('Subscribe');
+
+    await screen.findByText('This purchase already pays for another workspace.');
+    expect(billing.purchases).toMatchObject([{ isFinished: false }]);
+  });
+
+  it('confirms an interrupted purchase after a reconnect', async () => {
+    stubRouteError(server, PURCHASE_ROUTE, { status: 503, code: 'billing_unavailable' });
+    const { billing, syncNow } = await renderSubscription();
+    await pressControl('Subscribe');
+    await screen.findByText(/^You've paid, but we couldn't confirm it yet/);
+    server.setOnline(false);
+    await syncNow();
+    acceptPurchases();
+    server.setOnline(true);
+
+    await syncNow();
+
+    await waitFor(() => expect(billing.purchases).toMatchObject([{ isFinished: true }]));
+  });
+});
+
+describe('restore', () => {
+  it('renews a lapsed workspace with an earlier purchase', async () => {
+    server.updateWorkspace({ subscriptionState: 'lapsed' });
+    const { billing } = await renderSubscription();
+    billing.purchases.push({ purchaseToken: 'fake-earlier' });
+
+    await pressControl('Restore a purchase');
+
+    expect(await screen.findByText("You're all set")).toBeOnTheScreen();
+  });
+
+  it('says when the store account has no purchase', async () => {
+    await renderSubscription();
+
+    await pressControl('Restore a purchase');
+
+    expect(
+      await screen.findByText('This store account has no active Keyturn plan.'),
+    ).toBeOnTheScreen();
+  });
+});
