@@ -65,3 +65,27 @@ test('New and Edit Turn', async ({ team, openDevice }) => {
   await page.getByRole('textbox', { name: 'Access note' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'turns/edit');
 });
+
+test('a closed turn that cannot be loaded offline', async ({ team, openDevice }) => {
+  const turn = await team.createTurn({ unit: '310' });
+  await team.manager.applyMutation('cancelTurn', { turnId: turn.id });
+  const page = await openDevice(team.manager);
+  await tapButton(page, 'More options');
+  await tapButton(page, 'History');
+  await page.context().setOffline(true);
+  await tapButton(page, /^Unit 310/);
+  await page.getByText("It will load when you're back online").waitFor();
+  await captureScreen(page, 'turns/not-loaded');
+});
+
+test('Board and Turn Detail in a read-only workspace', async ({ team, openDevice }) => {
+  const { member, request } = team.manager;
+  await request.post(`/dev/workspaces/${member.workspaceId}/subscription?state=lapsed`).expect(204);
+  const page = await openDevice(team.manager);
+  await page.getByText('Unit 204').waitFor();
+  await captureScreen(page, 'board/read-only');
+
+  await tapButton(page, /^Unit 204/);
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'turns/read-only');
+});

@@ -1,11 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { IconButton, TextBox } from '../common';
 
-/** Replaces the Board's header during a search. */
+/** Replaces the Board's header during a search. Android's back button closes it. */
 export function BoardSearchBar({ query, onChange, onClose }) {
   const { t } = useTranslation();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
   return (
     <View style={styles.bar}>
       <TextBox

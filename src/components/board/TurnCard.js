@@ -11,6 +11,8 @@ import { Avatar, Badge, BadgeRow, Card, Icon, ProgressBar, Text } from '../commo
 import { describeDaysToReady } from '../turns/UrgencyBadge';
 import { listTurnTags } from './listTurnTags';
 
+const COUNTDOWN_FONT_SCALE = 1.4;
+
 function Countdown({ daysToReady, tone }) {
   const { t } = useTranslation();
   const captionKey = daysToReady > 0 ? 'board:card.left' : 'board:card.overdue';
@@ -18,10 +20,10 @@ function Countdown({ daysToReady, tone }) {
   const count = Math.abs(daysToReady);
   return (
     <View style={styles.countdown}>
-      <Text variant="heading" color={tone}>
+      <Text variant="heading" color={tone} maxFontSizeMultiplier={COUNTDOWN_FONT_SCALE}>
         {isDueToday ? t('board:card.due') : t('common:days', { count })}
       </Text>
-      <Text variant="secondaryStrong" color={tone}>
+      <Text variant="secondaryStrong" color={tone} maxFontSizeMultiplier={COUNTDOWN_FONT_SCALE}>
         {isDueToday ? t('board:card.today') : t(captionKey, { count })}
       </Text>
     </View>

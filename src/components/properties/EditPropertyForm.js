@@ -6,8 +6,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { pickChangedFields } from '../../services/pickChangedFields';
-import { SwitchField } from '../common';
-import { FormScreen } from '../turns/FormScreen';
+import { FormScreen, SwitchField } from '../common';
 import { PROPERTY_FORM_PARSERS, PropertyFields } from './PropertyFields';
 
 export function EditPropertyForm({ property }) {

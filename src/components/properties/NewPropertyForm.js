@@ -9,8 +9,7 @@ import { buildTemplateItemActions } from '../../services/properties/buildTemplat
 import { listStarterItems } from '../../services/properties/starterTemplates';
 import { getDeviceTimeZone } from '../../services/properties/timeZones';
 import { selectProperties, selectWorkspaceState } from '../../store/slices/workspaceSelectors';
-import { SelectField } from '../common';
-import { FormScreen } from '../turns/FormScreen';
+import { FormScreen, SelectField } from '../common';
 import { PROPERTY_FORM_PARSERS, PropertyFields } from './PropertyFields';
 
 /** Returns the `SelectField` options for a new property's templates, each with its `itemsByKind`. */

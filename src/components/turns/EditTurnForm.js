@@ -11,8 +11,7 @@ import { pickChangedFields } from '../../services/pickChangedFields';
 import { assertNoActiveTurn } from '../../services/turns/unitLabels';
 import { selectActiveTurnStates } from '../../store/slices/turnSelectors';
 import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
-import { TextField } from '../common';
-import { FormScreen } from './FormScreen';
+import { FormScreen, TextField } from '../common';
 import { TURN_FORM_PARSERS, TurnFields } from './TurnFields';
 
 export function EditTurnForm({ turn }) {

@@ -20,8 +20,7 @@ import { assertNoActiveTurn, splitUnitLabels } from '../../services/turns/unitLa
 import { selectActiveTurnStates } from '../../store/slices/turnSelectors';
 import { selectProperties, selectWorkspaceState } from '../../store/slices/workspaceSelectors';
 import { TAP_SIZE } from '../../theme';
-import { Button, SelectField, TextField } from '../common';
-import { FormScreen } from './FormScreen';
+import { Button, FormScreen, SelectField, TextField } from '../common';
 import { TURN_FORM_PARSERS, TurnFields } from './TurnFields';
 
 function parseUnits(text, field) {

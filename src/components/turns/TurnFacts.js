@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { selectMembersById } from '../../store/slices/workspaceSelectors';
-import { FactGrid } from './FactGrid';
+import { FactGrid } from '../common';
 
 export function TurnFacts({ turn, property }) {
   const { t } = useTranslation();

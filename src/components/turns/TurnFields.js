@@ -26,6 +26,11 @@ export function TurnFields({ form, propertyId, onMoveOutChange, onReadyDateChang
     name: ['moveOutDate', 'readyDate', 'moveInDate'],
   });
 
+  function handleMoveOutChange() {
+    form.clearErrors('readyDate');
+    onMoveOutChange?.();
+  }
+
   return (
     <>
       <DateField
@@ -33,7 +38,7 @@ export function TurnFields({ form, propertyId, onMoveOutChange, onReadyDateChang
         name="moveOutDate"
         label={t('turns:fields.moveOutDate')}
         baseDate={today}
-        onChange={onMoveOutChange}
+        onChange={handleMoveOutChange}
       />
       <DateField
         form={form}

@@ -41,9 +41,10 @@ export function TurnStatus({ turn }) {
 
 const styles = StyleSheet.create({
   status: { gap: 10, paddingHorizontal: SPACING.gutter, paddingBottom: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '45%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

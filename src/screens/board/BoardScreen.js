@@ -75,7 +75,7 @@ export function BoardScreen({ navigation }) {
       onSearch={() => setQuery('')}
     />
   );
-  const newTurnButton = canCreateTurn && !isSearching && (
+  const newTurnButton = canCreateTurn && !isFirstRun && !isSearching && (
     <FloatingButton
       icon="add"
       label={t('board:addTurn')}
@@ -93,7 +93,11 @@ export function BoardScreen({ navigation }) {
   );
 
   return (
-    <Screen header={header} floatingAction={isFirstRun ? <FirstRunButton /> : newTurnButton}>
+    <Screen
+      header={header}
+      actions={isFirstRun && <FirstRunButton />}
+      floatingAction={newTurnButton}
+    >
       <List
         // A new key resets the scroll position.
         key={isSearching ? 'search' : propertyId}

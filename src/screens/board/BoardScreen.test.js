@@ -5,7 +5,8 @@ import {
   buildPropertyArgs,
   getRelativeDate,
 } from '@keyturn/domain/test/support/argumentBuilders';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -211,6 +212,17 @@ describe('the Board controls', () => {
     await renderBoard();
 
     expect(screen.queryByRole('button', { name: 'New turn' })).toBeNull();
+  });
+
+  it('close the search on the hardware back button', async () => {
+    const { user } = await renderBoard();
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await user.press(screen.getByRole('button', { name: 'Search' }));
+    const [, pressBackButton] = addEventListener.mock.lastCall;
+
+    await act(async () => pressBackButton());
+
+    expect(screen.queryByLabelText('Search by unit')).toBeNull();
   });
 
   it('give a tech the schedule in place of the menu', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Button,
+  FactGrid,
   ListRow,
   MissingRecordScreen,
   RowGroup,
@@ -13,7 +14,6 @@ import {
   Section,
 } from '../../components/common';
 import { DeletePropertySheet } from '../../components/properties/DeletePropertySheet';
-import { FactGrid } from '../../components/turns/FactGrid';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useWritePermission } from '../../hooks/usePermission';
 import { describeTimeZone } from '../../services/properties/timeZones';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
-import { Card, Text } from '../common';
+import { Card } from './Card';
+import { Text } from './Text';
 
 /**
  * A card of labelled values in two columns. Facts without a value are skipped.

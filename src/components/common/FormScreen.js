@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
-import { Button, DiscardGuard, Notice, Screen, ScreenHeader, ScrollContent } from '../common';
+import { Button } from './Button';
+import { DiscardGuard } from './DiscardGuard';
+import { Notice } from './Notice';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollContent } from './ScrollContent';
 
 /**
  * A screen for a long `useAppForm` form. It asks before edits are discarded, and reports errors above
@@ -12,7 +17,7 @@ export function FormScreen({ form, title, subtitle, submitLabel, headerAction, c
   const hasErrors = Object.keys(form.formState.errors).length > 0;
   const actions = (
     <View style={styles.actions}>
-      {hasErrors && <Notice message={form.formError ?? t('turns:form.checkFields')} />}
+      {hasErrors && <Notice message={form.formError ?? t('common:checkFields')} />}
       <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
     </View>
   );
