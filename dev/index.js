@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createApp } from '../src/createApp';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakePushGateway } from './createFakePushGateway';
+import { DemoLoginPicker } from './DemoLoginPicker';
 import { getDevApiUrl } from './getDevApiUrl';
 
 // Loaded on demand, because each set uses modules that the other platform lacks.
@@ -23,5 +24,6 @@ registerRootComponent(
     apiUrl: getDevApiUrl(),
     createBilling: createExposedBilling,
     createPushGateway: createFakePushGateway,
+    SignInAccessory: DemoLoginPicker,
   }),
 );

@@ -1,4 +1,5 @@
 import {
+  addMember,
   createEmail,
   createWorkspace,
   TEST_PASSWORD,
@@ -13,6 +14,12 @@ import {
   setSubscriptionState,
 } from '../support/accounts.js';
 import { expect, test } from '../support/test.js';
+
+async function openRemovalSheet(page, rowName) {
+  await openSettings(page, /^Team/);
+  await pressButton(page, rowName);
+  await pressButton(page, 'Remove from team');
+}
 
 test('an invited tech accepts the e-mailed link and sees their property', async ({
   server,
@@ -32,7 +39,8 @@ test('an invited tech accepts the e-mailed link and sees their property', async 
 
   await pressButton(page, 'Accept invite');
 
-  await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Mine/ }).click();
+  await expect(page.getByRole('button', { name: /^Unit 204/ })).toBeVisible();
   await expect(managerPage.getByRole('button', { name: 'Dana Wells, Cedar Court' })).toBeVisible();
 });
 
@@ -49,10 +57,10 @@ test('a vendor is invited for a company that is added in the form', async ({
   await pressButton(page, /^Role:/);
   await page.getByRole('radio', { name: /^Vendor/ }).click();
   await pressButton(page, 'Add a company');
-  await page.getByRole('textbox', { name: /name|company/i }).fill('Metro Pest');
+  await fillFields(page, { 'Company name': 'Metro Pest' });
   await pressButton(page, /^Trade:/);
   await page.getByRole('radio', { name: 'Pest' }).click();
-  await pressButton(page, /^(Add|Save) vendor/);
+  await pressButton(page, 'Save vendor');
 
   await pressButton(page, 'Send invite');
 
@@ -69,9 +77,7 @@ test("removing a tech signs out their phone and deletes the workspace's data fro
   const techPage = await openDevice(team.tech);
   await expect(techPage.getByRole('button', { name: /^Unit 204/ })).toBeVisible();
   const managerPage = await openDevice(team.manager);
-  await openSettings(managerPage, /^Team/);
-  await pressButton(managerPage, /^Luis Ortega/);
-  await pressButton(managerPage, 'Remove from team');
+  await openRemovalSheet(managerPage, /^Luis Ortega/);
 
   await pressButton(managerPage, 'Remove');
 
@@ -80,6 +86,52 @@ test("removing a tech signs out their phone and deletes the workspace's data fro
   expect(await techPage.evaluate(() => Object.keys(localStorage))).not.toContain(
     `profile.${team.tech.member.id}`,
   );
+});
+
+test("a removed tech's turn goes to the chosen replacement", async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  const replacement = await addMember(server, team.manager, {
+    role: 'Tech',
+    name: 'Dana Wells',
+    propertyIds: [team.property.id],
+  });
+  await team.createTurn();
+  const page = await openDevice(team.manager);
+  await openRemovalSheet(page, /^Luis Ortega/);
+  await page.getByRole('radio', { name: 'Dana Wells' }).click();
+
+  await pressButton(page, 'Remove');
+
+  await expect(page.getByText('Luis Ortega was removed')).toBeVisible();
+  const { turns } = (await team.manager.pullChanges()).changes;
+  expect(turns).toMatchObject([{ techId: replacement.member.id }]);
+});
+
+test('a removed member continues in their other workspace', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  await team.createTurn();
+  const otherManager = await createWorkspace(server, { workspaceName: 'Lakeside Homes' });
+  const invite = await sendInvite(server, otherManager, {
+    email: team.tech.member.email,
+    role: 'SM',
+  });
+  const { body: session } = await team.tech.request
+    .post('/invites/accept')
+    .send({ token: invite.url.split('/').pop() })
+    .expect(200);
+  const page = await openDevice({ session });
+
+  await otherManager.request.delete(`/members/${session.member.id}`).expect(204);
+
+  await expect(page.getByText("You're no longer in Lakeside Homes")).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: /^Unit 204/ })).toBeVisible();
 });
 
 test('one login joins a second workspace by a pasted link and switches back', async ({

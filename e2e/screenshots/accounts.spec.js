@@ -84,6 +84,12 @@ test('settings and account', async ({ server, team, openDevice }) => {
   await captureScreen(page, 'settings/manager-end');
   await pressButton(page, /^Account/);
   await captureWithText(page, 'Prove that', 'settings/account');
+  await pressButton(page, /^Your name/);
+  await captureWithText(page, 'Change your name', 'settings/name');
+  await closeSheet(page);
+  await pressButton(page, 'E-mail me a code');
+  await captureWithText(page, '6-digit code', 'settings/confirm-email');
+  await closeSheet(page);
   await pressButton(page, 'Change password');
   await captureWithText(page, 'Current password', 'settings/password');
   await closeSheet(page);
@@ -100,6 +106,10 @@ test('settings and account', async ({ server, team, openDevice }) => {
   await pressButton(page, 'Accept invite');
   await openSettings(page, /Switch workspace/);
   await captureWithText(page, 'Your workspaces', 'settings/workspaces');
+  await closeSheet(page);
+  await page.context().setOffline(true);
+  await pressButton(page, /^Account/);
+  await captureWithText(page, 'need a connection', 'settings/account-offline');
 });
 
 test('team', async ({ server, team, openDevice }) => {
@@ -123,6 +133,7 @@ test('team', async ({ server, team, openDevice }) => {
   await captureWithText(page, 'Send again', 'team/invite-menu');
   await closeSheet(page);
   await pressButton(page, /^Luis Ortega/);
+  await captureWithText(page, 'Remove from team', 'team/member-menu');
   await pressButton(page, 'Remove from team');
   await captureWithText(page, 'Who takes', 'team/remove');
   await closeSheet(page);

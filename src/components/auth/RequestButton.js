@@ -1,14 +1,14 @@
 import { useAppForm } from '../../hooks/useAppForm';
 import { Button, Notice } from '../common';
 
-/** A secondary button that shows progress while `onPress` runs, and below it an error that `onPress` throws. */
+/** A button that shows progress while `onPress` runs, and below it an error that `onPress` throws. */
 export function RequestButton({ onPress, ...buttonProps }) {
   const form = useAppForm({ defaultValues: {}, onSubmit: () => onPress() });
   return (
     <>
       <Button
         isCompact
-        variant="secondary"
+        variant="tinted"
         isLoading={form.isSubmitting}
         onPress={form.submit}
         {...buttonProps}

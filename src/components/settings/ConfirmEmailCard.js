@@ -55,12 +55,7 @@ export function ConfirmEmailCard({ email, onConfirmed }) {
       <Text variant="secondary" color="mutedText">
         {t('settings:confirmEmail.message')}
       </Text>
-      <RequestButton
-        variant="tinted"
-        icon="mail-outline"
-        label={t('auth:emailCode')}
-        onPress={startConfirmation}
-      />
+      <RequestButton icon="mail-outline" label={t('auth:emailCode')} onPress={startConfirmation} />
       {isCodeSent && (
         <ConfirmEmailSheet
           email={email}

@@ -8,6 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { selectTotalUnsentCount } from '../../store/slices/membershipSelectors';
 import { selectWorkspaceName } from '../../store/slices/sessionSlice';
+import { selectSubscriptionState } from '../../store/slices/subscriptionSelectors';
 import { Button, FormSheet, Notice, Sheet, TextField } from '../common';
 
 function createConfirmationParser(expectedWord) {
@@ -68,6 +69,8 @@ export function DeleteAccountSheet({ onHandOver, onClose }) {
   const { t } = useTranslation();
   const { sessionManager } = useServices();
   const unsentCount = useSelector(selectTotalUnsentCount);
+  const isSubscribed = useSelector(selectSubscriptionState) === 'active';
+  const managesSubscription = usePermission('manageSubscription') && isSubscribed;
   const [workspaceNames, setWorkspaceNames] = useState(null);
   const form = useAppForm({
     defaultValues: {},
@@ -109,6 +112,9 @@ export function DeleteAccountSheet({ onHandOver, onClose }) {
           tone="warning"
           message={t('settings:deleteAccount.warning', { count: unsentCount })}
         />
+      )}
+      {managesSubscription && (
+        <Notice tone="warning" message={t('settings:deleteAccount.subscriptionWarning')} />
       )}
       <Notice message={form.formError} />
     </Sheet>

@@ -11,7 +11,7 @@ function useScopeDescription({ role, propertyIds, vendorId }) {
   const { formatList } = useFormat();
   const properties = useSelector(selectProperties);
   const vendorsById = useSelector(selectVendorsById);
-  if (role === 'Vendor') return vendorsById[vendorId].name;
+  if (role === 'Vendor') return vendorsById[vendorId]?.name;
   if (!isPropertyScopedRole(role)) return t('common:allProperties');
   const names = properties.filter(({ id }) => propertyIds.includes(id)).map(({ name }) => name);
   return formatList(names) || t('team:noProperties');

@@ -67,6 +67,15 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('Confirmed e-mail')).toBeOnTheScreen();
   });
 
+  it('warns that deleting the account does not cancel the subscription', async () => {
+    server.updateWorkspace({ subscriptionState: 'active' });
+    await renderAccount();
+
+    await pressControl('Delete account');
+
+    expect(await screen.findByText(/^This doesn't cancel the subscription/)).toBeOnTheScreen();
+  });
+
   it('says that changes need a connection', async () => {
     server.setOnline(false);
 

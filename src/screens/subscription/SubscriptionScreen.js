@@ -17,7 +17,7 @@ function ContactNotice() {
   const names = useSelector(selectManagerNames);
   return (
     <Notice
-      tone="info"
+      tone="neutral"
       icon="person"
       message={t('subscription:contact', { count: names.length, names: formatList(names) })}
     />
@@ -35,7 +35,6 @@ export function SubscriptionScreen() {
     <SubscriptionFrame>
       {canManage ? (
         <RequestButton
-          variant="tinted"
           icon="open-outline"
           label={t('subscription:manage')}
           onPress={billing.openManagement}

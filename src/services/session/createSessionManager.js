@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import {
   removalNoticeChanged,
   selectWorkspaceName,
@@ -32,6 +33,8 @@ export function createSessionManager({ secureStore, ...options }) {
   async function deleteMemberData(memberId) {
     await databaseDriver.deleteDatabase(getDatabaseName(memberId));
     await photoFiles.deleteDirectory(memberId);
+    // Downloaded photos share one cache, which cannot be cleared by member.
+    await Image.clearDiskCache();
     await storage.deleteProfile(memberId);
   }
 

@@ -4,6 +4,7 @@ import {
 } from '@keyturn/domain/test/support/argumentBuilders';
 import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { Image } from 'expo-image';
 import { createAccountServer } from '../../../dev/testing/createAccountServer';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { createTestAdapters } from '../../../dev/testing/createTestAdapters';
@@ -249,6 +250,15 @@ describe('removal', () => {
     await waitForSession({ removedWorkspaceName: 'Northgate Living' });
     expect(hasDatabase(team.tech)).toBe(false);
     expect(adapters.photoFiles.listFileNames()).toEqual([]);
+  });
+
+  it('clears the cache of downloaded photos', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+    team.server.updateMember(team.tech, { active: false });
+
+    await syncNow();
+
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
   });
 
   it("continues in the user's other workspace", async () => {
