@@ -9,7 +9,6 @@ export const DEV_ENVIRONMENT = {
   PORT: '4000',
   PUBLIC_URL: 'http://localhost:4000',
   TOKEN_SECRET: 'development-secret-that-production-never-uses',
-  SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'Keyturn <no-reply@keyturn.example>',
   MEDIA_DIRECTORY: fileURLToPath(new URL('../.media', import.meta.url)),
   LOG_LEVEL: 'warn',

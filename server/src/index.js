@@ -24,6 +24,9 @@ async function runServer() {
     purchaseVerifier: createPurchaseVerifier(config, logger),
   };
 
+  // pg-boss 10 does not await the query that ends a job, so a PostgreSQL restart would end the process.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+
   await assertMigrated(database);
   const server = await startServer(createApp(services), services);
   const shutdownSignal = waitForShutdownSignal();

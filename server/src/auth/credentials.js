@@ -67,8 +67,8 @@ export async function runWithPassword(
  *   password of an existing account.
  * @param {UserOperation} operation
  */
-export function runWithCode(services, { email, code, password }, operation) {
-  return redeemCode(services, { email, code }, async (transaction) => {
+export async function runWithCode(services, { email, code, password }, operation) {
+  const result = await redeemCode(services, { email, code }, async (transaction) => {
     const user = await lockUser(transaction, { email });
     // Anyone could have created an unverified account, so its password and sessions are not trusted.
     if (user && (password || !user.emailVerifiedAt)) {
@@ -77,4 +77,7 @@ export function runWithCode(services, { email, code, password }, operation) {
     }
     return operation(transaction, user);
   });
+  // Wrong guesses usually precede a reset, and must not lock the new password out.
+  await services.rateLimiter.resetAttempts('passwordAttemptsByEmail', email);
+  return result;
 }

@@ -5,10 +5,10 @@ const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 
 /** The JWS from the phone is not trusted: it only names the subscription to ask the App Store about. */
-function readOriginalTransactionId(purchaseToken) {
+function decodeTransaction(purchaseToken) {
   try {
-    const { originalTransactionId } = decodeJwt(purchaseToken);
-    return /^\d{1,32}$/.test(originalTransactionId) ? originalTransactionId : null;
+    const transaction = decodeJwt(purchaseToken);
+    return /^\d{1,32}$/.test(transaction.originalTransactionId) ? transaction : null;
   } catch {
     return null;
   }
@@ -35,23 +35,22 @@ function getExpiresAt({ status, signedTransactionInfo, signedRenewalInfo }) {
 }
 
 /**
- * Calls "Get All Subscription Statuses" of the App Store Server API, in production and then in the sandbox.
+ * Calls "Get All Subscription Statuses" of the App Store Server API.
  * @param {object} settings `config.appStore`.
  * @param {string} purchaseToken The signed transaction (JWS) that StoreKit 2 gave to the app.
  * @returns {Promise<import('./createPurchaseVerifier.js').StorePurchase|null>}
  */
 export async function fetchAppStorePurchase(settings, purchaseToken) {
-  const storeId = readOriginalTransactionId(purchaseToken);
-  if (!storeId) return null;
+  const transaction = decodeTransaction(purchaseToken);
+  if (!transaction) return null;
 
-  const headers = { Authorization: `Bearer ${await signApiToken(settings)}` };
-  const fetchStatuses = (apiUrl) =>
-    requestStore(`${apiUrl}/inApps/v1/subscriptions/${storeId}`, {
-      headers,
-      notFoundStatuses: [400, 404],
-    });
-  const statuses =
-    (await fetchStatuses(settings.apiUrl)) ?? (await fetchStatuses(settings.sandboxApiUrl));
+  // Production responds 401 until the app's first release, so it cannot be tried before the sandbox.
+  const apiUrl = transaction.environment === 'Sandbox' ? settings.sandboxApiUrl : settings.apiUrl;
+  const storeId = transaction.originalTransactionId;
+  const statuses = await requestStore(`${apiUrl}/inApps/v1/subscriptions/${storeId}`, {
+    headers: { Authorization: `Bearer ${await signApiToken(settings)}` },
+    notFoundStatuses: [400, 404],
+  });
   const subscription = statuses?.data
     .flatMap((group) => group.lastTransactions)
     .find(({ originalTransactionId }) => originalTransactionId === storeId);

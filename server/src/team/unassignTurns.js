@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { updateTurn } from '@keyturn/domain/src/turns/mutations.js';
+import { updateTurn } from '@keyturn/domain';
 import { beginUnitOfWork } from '../sync/beginUnitOfWork.js';
 
 /**
