@@ -68,7 +68,7 @@ export function MainTabs() {
       >
         {TABS.filter(({ permission }) => !permission || hasPermission(member, permission)).map(
           ({ name, component }) => (
-            <Tabs.Screen key={name} name={name} component={component} />
+            <Tabs.Screen key={name} navigationKey={member.role} name={name} component={component} />
           ),
         )}
       </Tabs.Navigator>
