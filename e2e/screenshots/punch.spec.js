@@ -4,6 +4,7 @@ import {
   buildChecklistItem,
   buildCompletionArgs,
   buildPhotoEvidence,
+  buildTurnArgs,
   getRelativeDate,
 } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { addMember } from '../../server/test/support/workspaces.js';
@@ -12,6 +13,8 @@ import { createNoisyPhoto } from '../support/createNoisyPhoto.js';
 import { pickPhotos, recordInspection, tapButton } from '../support/inspections.js';
 import { completeWithPhoto, getPunchItem } from '../support/punch.js';
 import { expect, test } from '../support/test.js';
+
+const CORRUPT_PHOTO = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 
 const ITEMS = [
   { label: 'Clean oven and drip pans', photoRequired: true },
@@ -26,9 +29,18 @@ const ITEMS = [
   },
 ];
 
-function createTurn(team, overrides) {
+/** Creates the turn two days ago, so that it precedes the rest of its activity. */
+async function createTurn({ manager, property, tech }, overrides) {
   const punchItems = ITEMS.map((item, order) => buildChecklistItem({ ...item, order }));
-  return team.createTurn({ punchItems, ...overrides });
+  const args = buildTurnArgs({
+    propertyId: property.id,
+    techId: tech.member.id,
+    punchItems,
+    ...overrides,
+  });
+  const createdAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
+  await manager.pushMutations([{ type: 'createTurn', args, createdAt }]);
+  return args;
 }
 
 async function recordYesterday({ serviceManager, vendor }, turnId) {
@@ -83,6 +95,11 @@ test('the punch list and Evidence sheet of a tech', async ({ team, openDevice })
   await page.getByLabel('Preset reason').selectOption('Other');
   await tapButton(page, 'Mark done');
   await captureScreen(page, 'punch/evidence-error');
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(CORRUPT_PHOTO);
+  await expect(page.getByText(/^Those photos couldn't be opened/)).toBeVisible();
+  await captureScreen(page, 'punch/evidence-failure');
   await pickPhotos(page, 'Choose from library', [4, 5]);
   await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
   await captureScreen(page, 'punch/evidence-photos');
@@ -108,6 +125,13 @@ test('the item sheet, photo viewer and activity of a manager', async ({ team, op
   await page.getByRole('button', { name: 'Open photo' }).first().click();
   await expect(page.getByAltText('Full-size photo').first()).toBeVisible();
   await captureScreen(page, 'photos/viewer');
+  await page.mouse.move(370, 400);
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('Photo 2 of 2')).toBeVisible();
+  await page.mouse.dblclick(195, 400, { delay: 40 });
+  await captureScreen(page, 'photos/zoomed');
   await tapButton(page, 'Close');
   await tapButton(page, 'Remove from this unit');
   await captureScreen(page, 'punch/remove');

@@ -10,6 +10,8 @@ import { commentDraftChanged, selectCommentDraft } from '../../store/slices/comm
 import { SPACING, TAP_SIZE } from '../../theme';
 import { IconButton, Notice, TextField } from '../common';
 
+const MAX_LINE_COUNT = 3;
+
 /** Adds a comment to the turn `turnId`, then calls `onSent`. An unsent draft is kept in the store. */
 export function CommentBox({ turnId, onSent }) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function CommentBox({ turnId, onSent }) {
             multiline
             isLabelHidden
             minHeight={TAP_SIZE}
+            numberOfLines={draft === '' ? 1 : MAX_LINE_COUNT}
             label={t('activity:comment.label')}
             placeholder={t('activity:comment.label')}
           />

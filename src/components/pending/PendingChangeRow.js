@@ -15,7 +15,7 @@ import { RejectionButtons } from './RejectionButtons';
 export function PendingChangeRow({ change, ...handlers }) {
   const { t } = useTranslation();
   const formatters = useFormat();
-  const { title, subtitle, photos, typedText, reasonCode, rejection } = describePendingChange(
+  const { title, subtitle, photos, typedText, reasonCode, statusText } = describePendingChange(
     change,
     { t, ...formatters },
   );
@@ -28,14 +28,16 @@ export function PendingChangeRow({ change, ...handlers }) {
         <IconSquare icon={isRejected ? 'alert-circle-outline' : 'time-outline'} tone={tone} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="secondary" color="mutedText">
-            {subtitle}
-          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" color="mutedText">
+              {subtitle}
+            </Text>
+          )}
           {change.kind === 'photo' ? (
             <UploadStatus photos={photos} />
           ) : (
             <Text variant="secondary" color={tone}>
-              {rejection ?? t('pending:waiting')}
+              {statusText}
             </Text>
           )}
         </View>

@@ -24,7 +24,7 @@ function listChosenValues(
  * Puts a pending change into words.
  * @param {import('../../store/slices/pendingSelectors').PendingChange} change
  * @param {{t: import('i18next').TFunction, formatDate: Function, formatDateTime: Function}} language
- * @returns {{title: string, subtitle: string, photos: {id: string}[], typedText?: string, reasonCode?: string, rejection?: string}}
+ * @returns {{title: string, subtitle: string, photos: {id: string}[], typedText?: string, reasonCode?: string, statusText?: string}}
  */
 export function describePendingChange(change, language) {
   const { t, formatDateTime } = language;
@@ -34,14 +34,15 @@ export function describePendingChange(change, language) {
   }
 
   const { type, args, createdAt, error } = change;
+  const time = formatDateTime(createdAt);
   return {
     title: t(`pending:mutations.${type}`),
-    subtitle: [subject, ...listChosenValues(args, language), formatDateTime(createdAt)]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: [subject, ...listChosenValues(args, language)].filter(Boolean).join(' · '),
     photos: args.evidence?.type === 'photo' ? [args.evidence] : [],
     typedText: listTypedTexts(args).join('\n'),
     reasonCode: args.evidence?.reasonCode,
-    rejection: error ? t('pending:rejection', { reason: translateError(t, error) }) : undefined,
+    statusText: error
+      ? t('pending:rejection', { reason: translateError(t, error) })
+      : t('pending:waiting', { time }),
   };
 }

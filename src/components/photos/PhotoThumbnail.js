@@ -57,5 +57,14 @@ const styles = StyleSheet.create({
     borderRadius: RADII.iconSquare,
     overflow: 'hidden',
   },
-  marker: { position: 'absolute', right: 3, bottom: 3, padding: 3, borderRadius: RADII.pill },
+  marker: {
+    position: 'absolute',
+    right: 3,
+    bottom: 3,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
 });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
-import { createId } from '../../services/createId';
 import { recoverCapture } from '../../services/photos/recoverCapture';
+import { buildPhotoActions } from '../inspections/buildPhotoActions';
 
 /** After the OS killed the app while the camera was open, returns to the same item with the photo, if one was taken. */
 export function useCaptureRecovery() {
@@ -30,16 +30,10 @@ export function useCaptureRecovery() {
     photoUris,
     hasFailed,
   }) {
-    navigation.navigate('Inspection', { turnId, inspectionId });
+    navigation.navigate('Inspection', { turnId, inspectionId, resultId: itemId });
     if (hasFailed) showToast(t('photos:recoveryFailure'));
     if (photoUris.length === 0) return;
-    await sync.submitActions(
-      photoUris.map((photoUri) => ({
-        type: 'addInspectionPhoto',
-        args: { turnId, resultId: itemId, evidence: { id: createId(), type: 'photo' } },
-        photoUri,
-      })),
-    );
+    await sync.submitActions(buildPhotoActions({ turnId, resultId: itemId, photoUris }));
   }
 
   const resumeCapture = useEffectEvent(async () => {

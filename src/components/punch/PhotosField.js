@@ -98,11 +98,10 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: SPACING.small },
   tile: {
     flex: 1,
-    minHeight: 96,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.small,
-    padding: SPACING.small,
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.gutter,
     borderRadius: RADII.card,
   },
   tileLabel: { textAlign: 'center' },
@@ -115,5 +114,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   removeButton: { alignItems: 'flex-end', padding: SPACING.tiny },
-  removeIcon: { padding: SPACING.tiny, borderRadius: RADII.pill },
+  removeIcon: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
 });

@@ -1,10 +1,11 @@
 import { excludeDeleted, findRow, groupByArea } from '@keyturn/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, ScreenBody, SectionedList } from '../common';
+import { EmptyState, Notice, ScreenBody, SectionedList } from '../common';
 import { AddPunchItemSheet } from './AddPunchItemSheet';
 import { DonePunchItemRow } from './DonePunchItemRow';
 import { OpenPunchItemRow } from './OpenPunchItemRow';
+import { PunchActions } from './PunchActions';
 import { PunchItemSheet } from './PunchItemSheet';
 import { RemovePunchItemSheet } from './RemovePunchItemSheet';
 import { ResumedEvidenceSheet } from './ResumedEvidenceSheet';
@@ -50,20 +51,10 @@ export function PunchTab({ turnState, primaryAction }) {
     );
   }
 
-  const actions = (canWork || primaryAction) && (
-    <>
-      {canWork && (
-        <Button
-          isCompact={Boolean(primaryAction)}
-          variant="secondary"
-          icon="add"
-          label={t('punch:add.button')}
-          accessibilityLabel={t('punch:add.title')}
-          onPress={() => setIsAdding(true)}
-        />
-      )}
-      {primaryAction}
-    </>
+  const actions = canWork ? (
+    <PunchActions primaryAction={primaryAction} onAddItem={() => setIsAdding(true)} />
+  ) : (
+    primaryAction
   );
 
   return (

@@ -3,6 +3,7 @@ import {
   buildCompletionArgs,
   buildPhotoEvidence,
 } from '@keyturn/domain/test/support/argumentBuilders';
+import { buildInspection } from '@keyturn/domain/test/support/inspectionBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { createTeam } from '../../../dev/testing/createTeam';
@@ -71,16 +72,10 @@ describe('the list', () => {
 
   it('shows the note and photo of the failed result on a rework item', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const result = buildChecklistItem({ label: 'Tub caulk is sealed' });
-    const applyMutation = (type, args) =>
-      team.server.applyMutation(team.manager, type, { turnId: turn.id, ...args });
-    applyMutation('startInspection', { id: 'inspection-1', results: [result] });
-    applyMutation('updateInspectionResult', {
-      resultId: result.id,
-      fields: { result: 'fail', note: 'Gap along the wall' },
-    });
-    applyMutation('addInspectionPhoto', { resultId: result.id, evidence: buildPhotoEvidence() });
-    applyMutation('finishInspection', { inspectionId: 'inspection-1' });
+    const { mutations } = buildInspection(turn.id, [
+      { result: 'fail', note: 'Gap along the wall', photoCount: 1 },
+    ]);
+    for (const { type, args } of mutations) team.server.applyMutation(team.manager, type, args);
 
     await renderTurn(team, team.tech, turn);
 

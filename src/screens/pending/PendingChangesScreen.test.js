@@ -108,7 +108,7 @@ describe('queued changes', () => {
       { type: 'completePunchItem', args: buildCompletionArgs(turn, 1, { evidence }) },
     ]);
 
-    expect(screen.getByText(/^Check under sink for leaks · /)).toBeOnTheScreen();
+    expect(screen.getByText('Check under sink for leaks')).toBeOnTheScreen();
     expect(screen.getByText('Not accessible')).toBeOnTheScreen();
     expect(screen.getByText('Cabinet is locked')).toBeOnTheScreen();
   });
