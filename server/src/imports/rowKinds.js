@@ -3,11 +3,12 @@ import { getCellText, listFilledTexts } from './cells.js';
 const TOTAL_PATTERN = /^(?:grand |sub[- ]?)?total(?:s|es)?\b|\b(?:sub)?totals?:?$/i;
 const COUNT_PATTERN = /^[\d,]+ (?:units?|records?|rows?|unidades)$/i;
 const FOOTER_PATTERN = /^(?:printed|generated|exported|created|page|report|source|notes?)\b|:$/i;
-const WORD_PATTERN = /\p{L}{4}/u;
+const ALPHANUMERIC_PATTERN = /[a-z\d]/i;
+const WORD_PATTERN = /[A-Za-zÀ-ž]{4}/;
 
 /** Returns whether text in the unit column names a unit, unlike a rule, a total or a footer. */
 export function isUnitLabel(text) {
-  if (!WORD_PATTERN.test(text)) return /[\p{L}\d]/u.test(text);
+  if (!WORD_PATTERN.test(text)) return ALPHANUMERIC_PATTERN.test(text);
   return ![TOTAL_PATTERN, COUNT_PATTERN, FOOTER_PATTERN].some((pattern) => pattern.test(text));
 }
 

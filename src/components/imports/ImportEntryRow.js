@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { SPACING } from '../../theme';
 import { Badge, Icon, Text, Touchable } from '../common';
 
+const NO_BREAK_SPACE = '\u00a0';
 const STATUS_APPEARANCE = {
   new: { tone: 'success', icon: 'add-circle' },
   update: { tone: 'info', icon: 'sync-circle' },
@@ -19,7 +20,7 @@ function describeDates(dates, previousDates, t, formatDate) {
       const date = formatDate(dates[field]);
       const previousDate = previousDates?.[field] && formatDate(previousDates[field]);
       const text = previousDate ? t('imports:changedDate', { date, previousDate }) : date;
-      return `${t(`imports:fields.${field}`)} ${text}`;
+      return `${t(`imports:fields.${field}`)} ${text}`.replace(/ /g, NO_BREAK_SPACE);
     })
     .join(' · ');
 }

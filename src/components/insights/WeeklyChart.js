@@ -44,7 +44,6 @@ export function WeeklyChart({ weeks, onPress }) {
                 variant="caption"
                 color="mutedText"
                 maxFontSizeMultiplier={1}
-                numberOfLines={1}
                 style={styles.value}
               >
                 {Math.round(medianDays)}

@@ -33,6 +33,9 @@ export function useInsights({ periodDays, propertyId }) {
   const propertyName = propertiesById[propertyId]?.name ?? t('common:allProperties');
   return {
     insights,
-    filterDescription: `${propertyName} · ${t(`insights:periods.${periodDays}`)}`,
+    filterDescription: t('insights:filterDescription', {
+      property: propertyName,
+      period: t(`insights:periods.${periodDays}`),
+    }),
   };
 }

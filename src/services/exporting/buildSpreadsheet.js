@@ -20,7 +20,7 @@ const TURN_COLUMNS = [
   'moveInDate',
   'tech',
 ];
-const ACTIVE_TURN_COLUMNS = ['doneCount', 'totalCount', 'vendors'];
+const ACTIVE_TURN_COLUMNS = ['doneCount', 'itemCount', 'vendors'];
 const CLOSED_TURN_COLUMNS = [
   'originalReadyDate',
   'closedDate',
@@ -41,14 +41,14 @@ const createDateCell = (date) =>
 const createNumberCell = (value) => ({ type: Number, value, align: 'left' });
 
 function createActiveTurnCells(turnState, { t, vendorsById }) {
-  const { doneCount, totalCount } = getPunchProgress(turnState);
+  const { doneCount, itemCount } = getPunchProgress(turnState);
   const vendors = excludeDeleted(turnState.vendorAssignments).map(
     ({ vendorId, status }) =>
       `${vendorsById[vendorId].name} (${t(`common:vendorStatuses.${status}`)})`,
   );
   return {
     doneCount: createNumberCell(doneCount),
-    totalCount: createNumberCell(totalCount),
+    itemCount: createNumberCell(itemCount),
     vendors: createTextCell(vendors.join(', ')),
   };
 }
