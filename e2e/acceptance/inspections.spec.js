@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilders.js';
 import {
   createInspectionTemplate,
@@ -9,6 +10,10 @@ import {
   tapButton,
 } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
+
+// Playwright compiles the app's modules to CommonJS.
+const require = createRequire(import.meta.url);
+const { listStarterItems } = require('../../src/services/properties/starterTemplates.js');
 
 const CAULK = 'Tub caulk is sealed';
 const NOTE = 'Gap along the back wall';
@@ -89,26 +94,11 @@ test('a unit becomes ready after its failure is fixed and re-checked', async ({
     .toBe('ready');
 });
 
-test('a 25-item inspection with one failure takes 12 taps, apart from photos', async ({
+test('the 25-item starter inspection with one failure takes 11 taps, apart from photos', async ({
   team,
   openDevice,
 }) => {
-  const itemCountsByArea = {
-    Entry: 3,
-    Living: 3,
-    Kitchen: 5,
-    Bathroom: 5,
-    Bedrooms: 3,
-    Utilities: 3,
-    Safety: 3,
-  };
-  const photoLabels = ['Kitchen 1', 'Safety 1'];
-  const items = Object.entries(itemCountsByArea).flatMap(([area, length]) =>
-    Array.from({ length }, (_value, index) => {
-      const label = `${area} ${index + 1}`;
-      return { area, label, photoRequired: photoLabels.includes(label) };
-    }),
-  );
+  const items = listStarterItems((key) => key, 'inspection');
   await createInspectionTemplate(team, items);
   await team.createTurn();
   const page = await openDevice(team.tech);
@@ -123,11 +113,10 @@ test('a 25-item inspection with one failure takes 12 taps, apart from photos', a
   });
 
   await tapButton(page, 'Start inspection');
-  for (const area of Object.keys(itemCountsByArea)) {
-    const label = `${area} 1`;
-    await scrollDownTo(page, page.getByRole('radiogroup', { name: label }));
-    if (area === 'Bathroom') await selectResult(page, 'Fail', label);
-    if (photoLabels.includes(label)) {
+  await selectResult(page, 'Fail', items[0].label);
+  for (const area of new Set(items.map((item) => item.area))) {
+    for (const { label } of items.filter((item) => item.area === area && item.photoRequired)) {
+      await scrollDownTo(page, page.getByRole('radiogroup', { name: label }));
       await selectResult(page, 'Pass', label);
       await pickPhotos(page, `Take photo: ${label}`, [1]);
     }
@@ -138,7 +127,7 @@ test('a 25-item inspection with one failure takes 12 taps, apart from photos', a
 
   await expect(page.getByLabel('Passed: 24')).toBeVisible();
   const tappedLabels = await page.evaluate(() => globalThis.tappedLabels);
-  expect(tappedLabels.filter((label) => !label.startsWith('Take photo'))).toHaveLength(12);
+  expect(tappedLabels.filter((label) => !label.startsWith('Take photo'))).toHaveLength(11);
 });
 
 test('a draft opens at its first open item, and the next one is a tap away', async ({

@@ -42,9 +42,9 @@ export const REPORT_CSS = `
   .photos { padding-top: 8pt; }
   .continuation { padding-top: 6pt; font-size: 8pt; }
   .continuation + .photos { padding-top: 2pt; }
-  .photos img { display: block; max-width: calc((100% - 16pt) / 3); max-height: 174pt; border-radius: 4pt; }
+  .photos img { display: block; width: calc((100% - 16pt) / 3); height: 156pt; object-fit: contain; background: ${colors.field}; }
   .placeholder { width: 31%; padding: 24pt 12pt; border: 0.75pt dashed ${colors.mutedText}; border-radius: 4pt; text-align: center; }
-  .comparison img { max-width: 100%; }
-  .comparison .placeholder { width: 232pt; max-width: 100%; }
+  .comparison img { width: 100%; height: 180pt; }
+  .comparison .placeholder { width: 100%; }
   .comparison .overline { padding-bottom: 3pt; }
 `;
