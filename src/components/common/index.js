@@ -39,6 +39,7 @@ export * from './Sheet';
 export * from './SheetHost';
 export * from './Skeleton';
 export * from './StatTile';
+export * from './SummaryRow';
 export * from './SwitchField';
 export * from './SyncBanner';
 export * from './SyncRefreshControl';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { Icon } from '../common';
-import { SummaryRow } from '../tasks/SummaryRow';
+import { Icon, SummaryRow } from '../common';
 import { describeNotification } from './describeNotification';
 
 export function NotificationRow({ notification, onPress }) {

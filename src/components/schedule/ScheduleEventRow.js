@@ -11,8 +11,7 @@ import {
   selectPropertiesById,
   selectVendorsById,
 } from '../../store/slices/workspaceSelectors';
-import { Badge } from '../common';
-import { SummaryRow } from '../tasks/SummaryRow';
+import { Badge, SummaryRow } from '../common';
 import { AssignmentBadge } from '../vendors/AssignmentBadge';
 
 const MILESTONE_APPEARANCE = {

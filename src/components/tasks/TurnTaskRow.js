@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useToday';
 import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
+import { SummaryRow } from '../common';
 import { describeDaysToReady, UrgencyBadge } from '../turns/UrgencyBadge';
-import { SummaryRow } from './SummaryRow';
 
 /** A row that names a turn's unit, property and urgency. Other props go to `SummaryRow`. */
 export function TurnTaskRow({ turn, ...rowProps }) {

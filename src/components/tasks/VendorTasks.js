@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TRADE_ICONS } from '../../config/appearance';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectOpenJobs } from '../../store/slices/vendorSelectors';
-import { EmptyState, SectionedList } from '../common';
+import { EmptyState, SectionedList, SummaryRow } from '../common';
 import { JOB_GROUP_TONES, JobStatusBadge, useJobLabels } from '../vendors/JobBadges';
-import { SummaryRow } from './SummaryRow';
 import { TasksFrame } from './TasksFrame';
 
 const JOB_GROUPS = ['overdue', 'today', 'upcoming'];

@@ -4,8 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
-import { BadgeRow, Card, ListRow, RowGroup, Section, StepBar, Text } from '../common';
-import { SummaryRow } from '../tasks/SummaryRow';
+import { BadgeRow, Card, ListRow, RowGroup, Section, StepBar, SummaryRow, Text } from '../common';
 import { JobStatusBadge, useJobLabels } from './JobBadges';
 
 const MAP_SEARCH_URL = Platform.select({ ios: 'maps://?q=', default: 'geo:0,0?q=' });
@@ -53,7 +52,7 @@ export function JobSite({ turn, property }) {
   }
 
   return (
-    <Section title={t('vendors:job.site')}>
+    <Section title={t('common:unit', { unit: turn.unit })}>
       <RowGroup>
         {Boolean(property.address) && (
           <ListRow

@@ -9,8 +9,8 @@ import {
   Screen,
   ScreenHeader,
   SectionedList,
+  SummaryRow,
 } from '../../components/common';
-import { SummaryRow } from '../../components/tasks/SummaryRow';
 import { VendorFormSheet } from '../../components/vendors/VendorFormSheet';
 import { VendorMenuSheet } from '../../components/vendors/VendorMenuSheet';
 import { TRADE_ICONS } from '../../config/appearance';

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
-import { IconSquare, Text, Touchable } from '../common';
+import { IconSquare } from './IconSquare';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const MAX_PREVIEW_LINES = 3;
 
