@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useServices';
 import { acceptInvite } from '../../services/api/authApi';
-import { DiscardGuard, Text } from '../common';
+import { FormScreen, Text } from '../common';
 import { NameField, NewPasswordField } from './AccountFields';
-import { FormScreen } from './FormScreen';
 import { InviteCard } from './InviteCard';
 import { createCredentialParsers, parseNewPassword, parsePassword } from './parsers';
 import { CREDENTIAL_DEFAULTS, PasswordOrCodeFields } from './PasswordOrCodeFields';
@@ -49,7 +48,6 @@ export function NewAccountInviteForm({ token, invite }) {
     <InviteForm form={form} invite={invite} message={t('auth:invite.newAccount')}>
       <NameField form={form} nextName="password" />
       <NewPasswordField form={form} label={t('auth:password')} />
-      <DiscardGuard form={form} />
     </InviteForm>
   );
 }

@@ -7,20 +7,33 @@ import { Notice } from './Notice';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
+import { Text } from './Text';
 
-/**
- * A screen for a long `useAppForm` form. It asks before edits are discarded, and reports errors above
- * the submit button too, since an invalid field can be scrolled out of view.
- */
-export function FormScreen({ form, title, subtitle, submitLabel, headerAction, children }) {
+/** The `actions` of a form's screen. It reports errors above the button, since an invalid field can be scrolled out of view. */
+export function SubmitBar({ form, label, icon }) {
   const { t } = useTranslation();
   const hasErrors = Object.keys(form.formState.errors).length > 0;
-  const actions = (
+  return (
     <View style={styles.actions}>
       {hasErrors && <Notice message={form.formError ?? t('common:checkFields')} />}
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button label={label} icon={icon} isLoading={form.isSubmitting} onPress={form.submit} />
     </View>
   );
+}
+
+/** A screen for a `useAppForm` form. With `confirmsDiscard`, it asks before edits are discarded. */
+export function FormScreen({
+  form,
+  title,
+  subtitle,
+  message,
+  submitLabel,
+  submitIcon,
+  headerAction,
+  confirmsDiscard = true,
+  children,
+}) {
+  const actions = <SubmitBar form={form} label={submitLabel} icon={submitIcon} />;
   const header = (
     <ScreenHeader title={title} subtitle={subtitle}>
       {headerAction}
@@ -28,8 +41,11 @@ export function FormScreen({ form, title, subtitle, submitLabel, headerAction, c
   );
   return (
     <Screen surface="card" header={header} actions={actions}>
-      <ScrollContent contentStyle={styles.fields}>{children}</ScrollContent>
-      <DiscardGuard form={form} />
+      <ScrollContent contentStyle={styles.fields}>
+        {Boolean(message) && <Text color="mutedText">{message}</Text>}
+        {children}
+      </ScrollContent>
+      {confirmsDiscard && <DiscardGuard form={form} />}
     </Screen>
   );
 }

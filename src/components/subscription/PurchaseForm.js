@@ -7,9 +7,8 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
 import { selectIsReadOnly } from '../../store/slices/workspaceSelectors';
-import { SubmitBar } from '../auth/FormScreen';
 import { RequestButton } from '../auth/RequestButton';
-import { Button, ListRow, Notice, OptionRow, RowGroup, Section, Text } from '../common';
+import { Button, ListRow, Notice, OptionRow, RowGroup, Section, SubmitBar, Text } from '../common';
 import { SubscriptionFrame } from './SubscriptionFrame';
 
 function PlanList({ plans, error, selectedPlan, onSelect }) {

@@ -1,8 +1,7 @@
 import { schema } from '@keyturn/domain';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/auth/FormScreen';
 import { useSendCode } from '../../components/auth/useSendCode';
-import { EmailField } from '../../components/common';
+import { EmailField, FormScreen } from '../../components/common';
 import { useAppForm } from '../../hooks/useAppForm';
 
 /** Route params: `email` is the initial text, and `purpose` is `signIn` or `resetPassword`. */
@@ -21,6 +20,7 @@ export function RequestCodeScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      confirmsDiscard={false}
       form={form}
       title={t(`auth:purposes.${purpose}.title`)}
       message={t(`auth:purposes.${purpose}.message`)}

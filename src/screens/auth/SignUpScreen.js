@@ -1,13 +1,12 @@
 import { LIMITS, schema } from '@keyturn/domain';
 import { useTranslation } from 'react-i18next';
 import { NameField } from '../../components/auth/AccountFields';
-import { FormScreen } from '../../components/auth/FormScreen';
 import { createCredentialParsers, parseNewPassword } from '../../components/auth/parsers';
 import {
   CREDENTIAL_DEFAULTS,
   PasswordOrCodeFields,
 } from '../../components/auth/PasswordOrCodeFields';
-import { DiscardGuard, EmailField, Notice, TextField } from '../../components/common';
+import { EmailField, FormScreen, Notice, TextField } from '../../components/common';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useServices';
 import { signUp } from '../../services/api/authApi';
@@ -65,7 +64,6 @@ export function SignUpScreen({ route }) {
         autoComplete="new-password"
         hint={t('auth:passwordHint', { limit: LIMITS.passwordMinLength })}
       />
-      <DiscardGuard form={form} />
     </FormScreen>
   );
 }

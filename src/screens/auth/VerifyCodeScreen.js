@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { NewPasswordField } from '../../components/auth/AccountFields';
 import { CodeField, ResendCodeButton } from '../../components/auth/CodeField';
-import { FormScreen } from '../../components/auth/FormScreen';
 import { parseCode, parseNewPassword } from '../../components/auth/parsers';
+import { FormScreen } from '../../components/common';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useServices';
 import { verifyCode } from '../../services/api/authApi';
@@ -39,6 +39,7 @@ export function VerifyCodeScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      confirmsDiscard={false}
       form={form}
       title={t('auth:code.title')}
       submitLabel={t(`auth:purposes.${purpose}.submit`)}

@@ -1,8 +1,7 @@
 import { schema } from '@keyturn/domain';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { FormScreen } from '../../components/auth/FormScreen';
-import { DiscardGuard, EmailField } from '../../components/common';
+import { EmailField, FormScreen } from '../../components/common';
 import { AccessFields } from '../../components/team/AccessFields';
 import { ACCESS_PARSERS } from '../../components/team/accessParsers';
 import { OfflineNotice } from '../../components/team/OfflineNotice';
@@ -47,7 +46,6 @@ export function InviteMemberScreen({ navigation }) {
         autoComplete="off"
       />
       <AccessFields form={form} />
-      <DiscardGuard form={form} />
     </FormScreen>
   );
 }

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { FormScreen } from '../../components/auth/FormScreen';
-import { DiscardGuard, MissingRecordScreen, Notice } from '../../components/common';
+import { FormScreen, MissingRecordScreen, Notice } from '../../components/common';
 import { AccessFields } from '../../components/team/AccessFields';
 import { ACCESS_PARSERS } from '../../components/team/accessParsers';
 import { OfflineNotice } from '../../components/team/OfflineNotice';
@@ -62,7 +61,6 @@ function MemberAccessForm({ member }) {
       <OfflineNotice />
       <AccessFields form={form} />
       <UnassignmentNotice form={form} member={member} />
-      <DiscardGuard form={form} />
     </FormScreen>
   );
 }
