@@ -102,7 +102,7 @@ describe('New Turn', () => {
     const { syncNow } = await renderForm({ propertyId: team.property.id });
 
     await selectOption('Move-out: +3 days');
-    await pressButton('Property: Choose');
+    await pressButton('Property: Cedar Court');
     await selectOption('Maple Row');
     await fillField('Units', '204');
     await pressButton('Start turn');
