@@ -1,142 +1,97 @@
-import {
-  buildCompletionArgs,
-  buildPhotoEvidence,
-} from '@keyturn/domain/test/support/argumentBuilders';
 import { waitFor } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
 import { Image } from 'expo-image';
-import { createAccountServer } from '../../../dev/testing/createAccountServer';
-import { createTeam } from '../../../dev/testing/createTeam';
-import { createTestAdapters } from '../../../dev/testing/createTestAdapters';
+import {
+  startTwoWorkspacePhone,
+  throwNetworkError,
+} from '../../../dev/testing/startTwoWorkspacePhone';
 import { listRequestBodies, stubRouteError } from '../../../dev/testing/stubRoutes';
 import { selectTotalUnsentCount } from '../../store/slices/membershipSelectors';
 import { selectUnsentCount } from '../../store/slices/outboxSelectors';
 import { createServices } from '../createServices';
 import { getDatabaseName } from '../database/openMemberDatabase';
 
-// `team.tech` and `otherMember` are one user in two workspaces. Each test starts signed in as `team.tech`.
-let team, otherTeam, otherMember, turn, server, adapters, services, sessionManager;
+const SIGNED_IN_AND_SYNCED = { session: { status: 'signedIn' }, sync: { errorCode: null } };
 
-async function startApp() {
-  services = createServices(adapters);
-  ({ sessionManager } = services);
-  await services.start();
-}
+let phone, team, otherTeam, otherMember, server, adapters, services, sessionManager;
 
 const getSession = () => services.store.getState().session;
 const getUnsentCount = () => selectUnsentCount(services.store.getState());
-const syncNow = () => sessionManager.getSync().syncNow();
 const waitForSession = (fields) => waitFor(() => expect(getSession()).toMatchObject(fields));
 const hasDatabase = ({ id }) =>
   adapters.databaseDriver.listDatabaseNames().includes(getDatabaseName(id));
 
-async function signIn(member) {
-  await sessionManager.resumeSession(server.createSession(member));
-  await syncNow();
-}
-
-/** `handler(config)` responds to the requests whose `METHOD url` matches `pattern`. It replaces the previous handler. */
-function interceptRequests(pattern, handler) {
-  adapters.httpAdapter.mockImplementation(async (config) =>
-    pattern.test(`${config.method.toUpperCase()} ${config.url}`)
-      ? handler(config)
-      : server.httpAdapter(config),
-  );
-}
-
-const stopIntercepting = () => adapters.httpAdapter.mockImplementation(server.httpAdapter);
-
-function throwNetworkError() {
-  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-}
-
-/** Queues a completion with a photo, and fails every push until the interception ends. */
-async function queueWork() {
-  interceptRequests(/POST \/sync/, throwNetworkError);
-  const args = buildCompletionArgs(turn, 1, { evidence: buildPhotoEvidence() });
-  await sessionManager
-    .getSync()
-    .submitActions([{ type: 'completePunchItem', args, photoUri: 'file:///cache/sink.jpg' }]);
-  await syncNow();
-}
-
-function getServerItem() {
-  return team.server.workspace.getTurnState(turn.id).punchItems[1];
+async function restartServices() {
+  await services.stop();
+  services = createServices(adapters);
+  await services.start();
 }
 
 beforeEach(async () => {
-  team = createTeam();
-  otherTeam = createTeam();
-  otherTeam.server.updateWorkspace({ name: 'Lakeside Homes' });
-  otherMember = otherTeam.server.addMember({ role: 'SM', userId: team.tech.userId });
-  turn = team.createTurn();
-  server = createAccountServer([team.server, otherTeam.server]);
-  adapters = createTestAdapters({ httpAdapter: jest.fn(server.httpAdapter) });
-  await startApp();
-  await signIn(team.tech);
+  phone = await startTwoWorkspacePhone();
+  ({ team, otherTeam, otherMember, server, adapters, services, sessionManager } = phone);
 });
 
 afterEach(() => services.stop());
 
 describe('token refresh', () => {
   it('sends queued work after the access token expires', async () => {
-    await queueWork();
+    await phone.queueWork();
     server.expireAccessTokens();
-    stopIntercepting();
+    phone.stopIntercepting();
 
-    await syncNow();
+    await phone.syncNow();
 
-    expect(getServerItem().done).toBe(true);
+    expect(phone.getServerItem().done).toBe(true);
   });
 
   it('stays signed in when the response to a refresh is lost', async () => {
     server.expireAccessTokens();
-    interceptRequests(/refresh/, (config) => server.httpAdapter(config).then(throwNetworkError));
-    await syncNow();
-    stopIntercepting();
+    phone.interceptRequests(/refresh/, (config) =>
+      server.httpAdapter(config).then(throwNetworkError),
+    );
+    await phone.syncNow();
+    phone.stopIntercepting();
 
-    await syncNow();
+    await phone.syncNow();
 
-    expect(services.store.getState()).toMatchObject({
-      session: { status: 'signedIn' },
-      sync: { errorCode: null },
-    });
+    expect(services.store.getState()).toMatchObject(SIGNED_IN_AND_SYNCED);
   });
 
   it('keeps the tokens when a captive portal answers a refresh with JSON', async () => {
     server.expireAccessTokens();
-    interceptRequests(/refresh/, () => ({ status: 200, data: { portal: 'login' } }));
-    await syncNow();
-    stopIntercepting();
+    phone.interceptRequests(/refresh/, () => ({ status: 200, data: { portal: 'login' } }));
+    await phone.syncNow();
+    phone.stopIntercepting();
 
-    await syncNow();
+    await phone.syncNow();
 
-    expect(services.store.getState()).toMatchObject({
-      session: { status: 'signedIn' },
-      sync: { errorCode: null },
-    });
+    expect(services.store.getState()).toMatchObject(SIGNED_IN_AND_SYNCED);
   });
 
   it('shares one refresh between concurrent requests', async () => {
     server.expireAccessTokens();
     const handleRefresh = jest.fn(server.httpAdapter);
-    interceptRequests(/refresh/, handleRefresh);
+    phone.interceptRequests(/refresh/, handleRefresh);
 
-    await Promise.all([syncNow(), sessionManager.loadAccount(), sessionManager.loadAccount()]);
+    await Promise.all([
+      phone.syncNow(),
+      sessionManager.loadAccount(),
+      sessionManager.loadAccount(),
+    ]);
 
     expect(handleRefresh).toHaveBeenCalledTimes(1);
   });
 
   it('sends queued work at the sign-in that follows a password reset', async () => {
-    await queueWork();
+    await phone.queueWork();
     server.revokeAllTokens();
-    await syncNow();
+    await phone.syncNow();
     await waitForSession({ status: 'signedOut', endReason: 'invalid_token' });
-    stopIntercepting();
+    phone.stopIntercepting();
 
-    await signIn(team.tech);
+    await phone.signIn(team.tech);
 
-    expect(getServerItem().done).toBe(true);
+    expect(phone.getServerItem().done).toBe(true);
   });
 });
 
@@ -161,43 +116,42 @@ describe('sign-out', () => {
   });
 
   it('persists across a restart when it happened offline', async () => {
-    interceptRequests(/./, throwNetworkError);
+    phone.interceptRequests(/./, throwNetworkError);
     await sessionManager.signOut();
-    await services.stop();
 
-    await startApp();
+    await restartServices();
 
     expect(getSession().status).toBe('signedOut');
   });
 
   it("neither shows nor sends the first user's work when another user signs in", async () => {
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.signOut();
-    stopIntercepting();
+    phone.stopIntercepting();
 
-    await signIn(team.serviceManager);
+    await phone.signIn(team.serviceManager);
 
     expect(selectTotalUnsentCount(services.store.getState())).toBe(0);
-    expect(getServerItem().done).toBe(false);
+    expect(phone.getServerItem().done).toBe(false);
   });
 
   it('sends unsent work when its author returns after another user', async () => {
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.signOut();
-    stopIntercepting();
-    await signIn(team.serviceManager);
+    phone.stopIntercepting();
+    await phone.signIn(team.serviceManager);
     await sessionManager.signOut();
 
-    await signIn(team.tech);
+    await phone.signIn(team.tech);
 
-    expect(getServerItem().doneBy).toBe(team.tech.id);
+    expect(phone.getServerItem().doneBy).toBe(team.tech.id);
   });
 
   it('reopens the workspace with unsent work at the next sign-in', async () => {
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.signOut();
 
-    await signIn(otherMember);
+    await phone.signIn(otherMember);
 
     expect(getSession().member.id).toBe(team.tech.id);
   });
@@ -205,18 +159,18 @@ describe('sign-out', () => {
 
 describe('workspace switch', () => {
   it('leaves unsent work in the workspace where it was recorded', async () => {
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.switchWorkspace(otherMember.id);
-    stopIntercepting();
+    phone.stopIntercepting();
 
-    await syncNow();
+    await phone.syncNow();
 
     expect(listRequestBodies(otherTeam.server, 'POST /sync')).toEqual([]);
     expect(selectTotalUnsentCount(services.store.getState())).toBe(1);
   });
 
   it('stays in the open workspace when the server is unreachable', async () => {
-    interceptRequests(/./, throwNetworkError);
+    phone.interceptRequests(/./, throwNetworkError);
 
     await expect(sessionManager.switchWorkspace(otherMember.id)).rejects.toMatchObject({
       code: 'unreachable',
@@ -231,21 +185,20 @@ describe('removal', () => {
     ['HTML', '<h1>Forbidden</h1>'],
     ['JSON', { error: { code: 'blocked_by_policy' } }],
   ])("keeps unsent work after a proxy's 403 in %s", async (_format, data) => {
-    await queueWork();
-    interceptRequests(/./, () => ({ status: 403, data }));
-    await syncNow();
-    await services.stop();
+    await phone.queueWork();
+    phone.interceptRequests(/./, () => ({ status: 403, data }));
+    await phone.syncNow();
 
-    await startApp();
+    await restartServices();
 
     expect(getUnsentCount()).toBe(1);
   });
 
   it("deletes the removed member's database and photos", async () => {
-    await queueWork();
+    await phone.queueWork();
     team.server.updateMember(team.tech, { active: false });
 
-    await syncNow();
+    await phone.syncNow();
 
     await waitForSession({ removedWorkspaceName: 'Northgate Living' });
     expect(hasDatabase(team.tech)).toBe(false);
@@ -256,7 +209,7 @@ describe('removal', () => {
     const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
     team.server.updateMember(team.tech, { active: false });
 
-    await syncNow();
+    await phone.syncNow();
 
     await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
   });
@@ -264,7 +217,7 @@ describe('removal', () => {
   it("continues in the user's other workspace", async () => {
     team.server.updateMember(team.tech, { active: false });
 
-    await syncNow();
+    await phone.syncNow();
 
     await waitFor(() =>
       expect(getSession()).toMatchObject({ status: 'signedIn', member: { id: otherMember.id } }),
@@ -272,12 +225,12 @@ describe('removal', () => {
   });
 
   it("signs out a user with no other workspace and keeps other users' work", async () => {
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.signOut();
-    await signIn(team.serviceManager);
+    await phone.signIn(team.serviceManager);
     team.server.updateMember(team.serviceManager, { active: false });
 
-    await syncNow();
+    await phone.syncNow();
 
     await waitForSession({ status: 'signedOut', endReason: 'member_removed' });
     expect(hasDatabase(team.serviceManager)).toBe(false);
@@ -312,7 +265,7 @@ describe('removal', () => {
 describe('account deletion', () => {
   it('deletes the data of every workspace, unsent work included', async () => {
     otherTeam.server.handleRoute('DELETE /account', () => undefined);
-    await queueWork();
+    await phone.queueWork();
     await sessionManager.switchWorkspace(otherMember.id);
 
     await sessionManager.deleteAccount({});
