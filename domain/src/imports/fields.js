@@ -1,3 +1,5 @@
+const UNIT_PREFIX_PATTERN = /^(?:(?:unit|unidad|apt\.?|apartment)[ #]+|#(?=\w))/i;
+
 export const TURN_DATE_FIELDS = ['moveOutDate', 'readyDate', 'moveInDate'];
 
 /** The date columns of a file. `noticeDate` supplies the move-out of a row that has none. */
@@ -18,7 +20,7 @@ export function isReadyDateExtended({ turn, extensionRequests }) {
 
 /** Turns `Unit 204`, `Apt. 204` and `#204` into `204`. */
 export function removeUnitPrefix(unit) {
-  return unit.replace(/^(?:unit|unidad|apt\.?|apartment)[ #]+|^#(?=\w)/i, '');
+  return unit.replace(UNIT_PREFIX_PATTERN, '');
 }
 
 /** A move-in before the move-out is that of the resident who is leaving. */

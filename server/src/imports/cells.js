@@ -6,31 +6,18 @@ const PLAIN_TEXT_PATTERN = /^[\w/-]*$/;
 
 /** Returns the cell's text without padding, invisible characters or a text marker. */
 export function getCellText(cell) {
+  if (typeof cell === 'string' && PLAIN_TEXT_PATTERN.test(cell)) return cell;
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
-  const text = String(cell ?? '').trim();
-  if (PLAIN_TEXT_PATTERN.test(text)) return text;
-  return text
+  return String(cell ?? '')
     .normalize()
     .replace(/[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[\p{Pd}\u2212]/gu, '-')
+    .trim()
     .replace(TEXT_MARKER_PATTERN, '$1$2')
     .trim();
 }
 
 export function listFilledTexts(cells) {
   return cells.map(getCellText).filter((text) => text !== '');
-}
-
-/** Caches `readCell` by cell value. Dates and property names repeat throughout a file. */
-export function memoizeByCell(readCell) {
-  const resultsByCell = new Map();
-  return (cell) => {
-    let result = resultsByCell.get(cell);
-    if (result === undefined) {
-      result = readCell(cell);
-      resultsByCell.set(cell, result);
-    }
-    return result;
-  };
 }

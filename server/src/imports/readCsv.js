@@ -30,7 +30,10 @@ function chooseDelimiter(sample) {
 
 /** Returns the rows of delimited text in UTF-8, or in UTF-16 with a byte order mark. */
 export function readCsv(bytes) {
-  const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
+  // The CR of a CRLF stays in the last cell as padding, which avoids copying the whole text.
+  const text = legacyHookDecode(bytes, 'utf-8')
+    .replace(/\r(?!\n)/g, '\n')
+    .trimEnd();
   const sample = text.slice(0, SAMPLE_LENGTH);
   if (sample.includes('\0') || sample.startsWith('%PDF') || /^\s*<[!?a-z]/i.test(sample)) {
     throw new DomainError('import_unsupported_format', 'The file is neither CSV text nor XLSX');

@@ -1,39 +1,50 @@
 import { IMPORT_DATE_FIELDS, isPreviousMoveIn, LIMITS, removeUnitPrefix } from '@keyturn/domain';
-import { getCellText, listFilledTexts, memoizeByCell } from './cells.js';
+import { getCellText, listFilledTexts } from './cells.js';
 import { decideDateOrder, parseDateCell } from './dates.js';
 import { isLayoutRow, isUnitLabel } from './rowKinds.js';
 
 const MAX_REPORTED_VALUE_LENGTH = 40;
 
-/** Returns the result of `parseDateCell` for each distinct cell of the date columns. */
-function parseDateColumns(dataRows, dateColumns) {
-  const parsedDatesByKey = new Map();
-  const getKey = (cell) => (cell instanceof Date ? cell.getTime() : cell);
-  for (const { index } of dateColumns) {
-    for (const cells of dataRows) {
-      const key = getKey(cells[index]);
-      if (!parsedDatesByKey.has(key)) parsedDatesByKey.set(key, parseDateCell(cells[index]));
+/** Applies `parseDateCell` to the mapped date columns, once for each distinct value. */
+function parseDateColumns(dataRows, mapping) {
+  const parsedDatesByValue = new Map();
+  function parseCell(cell) {
+    const value = typeof cell === 'string' ? cell : getCellText(cell);
+    let parsedDate = parsedDatesByValue.get(value);
+    if (!parsedDate) {
+      parsedDate = parseDateCell(value);
+      parsedDatesByValue.set(value, parsedDate);
     }
+    return parsedDate;
   }
+
+  const dateColumns = IMPORT_DATE_FIELDS.filter((field) => mapping[field] !== null).map((field) => {
+    const index = mapping[field];
+    return { field, index, parsedDates: dataRows.map((cells) => parseCell(cells[index])) };
+  });
+  return { dateColumns, distinctDates: [...parsedDatesByValue.values()] };
+}
+
+function readDate(column, rowIndex, dateOrder) {
+  return column ? column.parsedDates[rowIndex][dateOrder] : null;
+}
+
+function readDates(rowIndex, { dateColumnsByField: columns, dateOrder }) {
+  const moveOutDate =
+    readDate(columns.moveOutDate, rowIndex, dateOrder) ??
+    readDate(columns.noticeDate, rowIndex, dateOrder);
+  const moveInDate = readDate(columns.moveInDate, rowIndex, dateOrder);
   return {
-    parsedDates: [...parsedDatesByKey.values()],
-    getParsedDate: (cell) => parsedDatesByKey.get(getKey(cell)),
+    moveOutDate,
+    readyDate: readDate(columns.readyDate, rowIndex, dateOrder),
+    moveInDate: isPreviousMoveIn(moveInDate, moveOutDate) ? null : moveInDate,
   };
 }
 
-function readDates(cells, { dateColumns, getParsedDate, dateOrder }) {
-  const dates = { moveOutDate: null, readyDate: null, moveInDate: null, noticeDate: null };
-  let invalidColumn = null;
-  for (const column of dateColumns) {
-    const parsedDate = getParsedDate(cells[column.index]);
-    if (parsedDate.isBlank) continue;
-    if (parsedDate[dateOrder]) dates[column.field] = parsedDate[dateOrder];
-    else invalidColumn ??= column;
-  }
-
-  const moveOutDate = dates.moveOutDate ?? dates.noticeDate;
-  const moveInDate = isPreviousMoveIn(dates.moveInDate, moveOutDate) ? null : dates.moveInDate;
-  return { moveOutDate, readyDate: dates.readyDate, moveInDate, invalidColumn };
+function findInvalidColumn(rowIndex, { dateColumns, dateOrder }) {
+  return dateColumns.find(
+    ({ parsedDates }) => !parsedDates[rowIndex].isBlank && !parsedDates[rowIndex][dateOrder],
+  );
 }
 
 function describeInvalidDate(cells, unit, { field, index }, columns) {
@@ -43,11 +54,25 @@ function describeInvalidDate(cells, unit, { field, index }, columns) {
   return { reason: 'invalidDate', unit, field, value };
 }
 
+/** A grouped report names the property only in a group's first row, so the reader remembers it. */
+function createPropertyReader(columnIndex) {
+  let previousCell;
+  let property = null;
+  return (cells) => {
+    if (columnIndex !== null && cells[columnIndex] !== previousCell) {
+      previousCell = cells[columnIndex];
+      property = getCellText(previousCell).slice(0, LIMITS.nameLength) || property;
+    }
+    return property;
+  };
+}
+
 /** Returns a unit row, a skipped row (which has a `reason`), or `null` for a row about no unit. */
-function readRow(cells, rowNumber, property, layout) {
+function readRow(cells, rowIndex, property, layout) {
+  const rowNumber = layout.dataStartIndex + rowIndex + 1;
   const unitCell = cells[layout.mapping.unit];
   const unit = removeUnitPrefix(getCellText(unitCell));
-  const { moveOutDate, readyDate, moveInDate, invalidColumn } = readDates(cells, layout);
+  const { moveOutDate, readyDate, moveInDate } = readDates(rowIndex, layout);
   const hasDate = Boolean(moveOutDate ?? readyDate ?? moveInDate);
 
   if (!isUnitLabel(unit)) return hasDate ? { rowNumber, reason: 'missingUnit' } : null;
@@ -56,6 +81,7 @@ function readRow(cells, rowNumber, property, layout) {
   if (unitCell instanceof Date || unit.length > LIMITS.nameLength) {
     return { rowNumber, reason: 'invalidUnit' };
   }
+  const invalidColumn = findInvalidColumn(rowIndex, layout);
   if (invalidColumn) {
     return { rowNumber, ...describeInvalidDate(cells, unit, invalidColumn, layout.columns) };
   }
@@ -70,21 +96,18 @@ function readRow(cells, rowNumber, property, layout) {
  * @param {'monthFirst'|'dayFirst'} [assumedOrder]
  */
 export function readUnitRows(dataRows, { columns, dataStartIndex }, mapping, assumedOrder) {
-  const dateColumns = IMPORT_DATE_FIELDS.filter((field) => mapping[field] !== null).map(
-    (field) => ({ field, index: mapping[field] }),
-  );
-  const { parsedDates, getParsedDate } = parseDateColumns(dataRows, dateColumns);
-  const { dateOrder, isDateOrderAssumed } = decideDateOrder(parsedDates, assumedOrder);
+  const { dateColumns, distinctDates } = parseDateColumns(dataRows, mapping);
+  const { dateOrder, isDateOrderAssumed } = decideDateOrder(distinctDates, assumedOrder);
   const result = { dateOrder, isDateOrderAssumed, rows: [], skippedRows: [] };
   if (mapping.unit === null) return result;
 
-  const layout = { columns, mapping, dateColumns, getParsedDate, dateOrder };
-  const readProperty = memoizeByCell((cell) => getCellText(cell).slice(0, LIMITS.nameLength));
-  let property = null;
-  dataRows.forEach((cells, index) => {
-    // A grouped report names the property only in the first row of its group.
-    if (mapping.property !== null) property = readProperty(cells[mapping.property]) || property;
-    const row = readRow(cells, dataStartIndex + index + 1, property, layout);
+  const dateColumnsByField = Object.fromEntries(
+    dateColumns.map((column) => [column.field, column]),
+  );
+  const layout = { columns, dataStartIndex, mapping, dateColumns, dateColumnsByField, dateOrder };
+  const readProperty = createPropertyReader(mapping.property);
+  dataRows.forEach((cells, rowIndex) => {
+    const row = readRow(cells, rowIndex, readProperty(cells), layout);
     if (row?.reason) result.skippedRows.push(row);
     else if (row) result.rows.push(row);
   });

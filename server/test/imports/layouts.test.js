@@ -158,6 +158,16 @@ describe('rows', () => {
     expect(rows).toMatchObject([{ unit: '101', moveOutDate: '2027-01-31' }]);
   });
 
+  it('reads quoted cells at the end of a line and of the file', async () => {
+    const { rows } = await previewLines([
+      '"Move-out","Unit"',
+      '"1/31/27","101"',
+      '"1/31/27","102" ',
+    ]);
+
+    expect(rows.map((row) => row.unit)).toEqual(['101', '102']);
+  });
+
   it('reports a row that has a date but no unit', async () => {
     const { skippedRows } = await previewLines(['Unit,Move-out', ',1/31/27']);
 

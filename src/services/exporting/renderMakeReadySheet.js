@@ -13,13 +13,13 @@ import { renderDocument } from '../documents/renderDocument';
 const { colors, tones } = THEMES.light;
 
 const WIDTH_PERCENTS_BY_COLUMN = {
-  unit: 14,
-  moveOutDate: 10,
-  readyDate: 12,
-  moveInDate: 10,
-  tech: 14,
-  vendors: 25,
-  notes: 15,
+  unit: 13,
+  moveOutDate: 9,
+  readyDate: 14,
+  moveInDate: 9,
+  tech: 13,
+  vendors: 30,
+  notes: 12,
 };
 
 const CSS = `
