@@ -1,6 +1,6 @@
-import { removeUnitPrefix } from '@keyturn/domain';
+import { removeUnitPrefix, TURN_DATE_FIELDS } from '@keyturn/domain';
 import { getCellText, listFilledTexts } from './cells.js';
-import { matchColumnNames } from './columnNames.js';
+import { isPossibleStatusName, matchColumnNames } from './columnNames.js';
 import { isDateCell } from './dates.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
 
@@ -39,15 +39,24 @@ function isLabelRow(columns, nextCells) {
   );
 }
 
-/** Returns whether `text` is a date, a number or a unit label, which no header contains. */
-function isDataValue(text) {
-  return isDateCell(text) || (/\d/.test(text) && !/\p{L}{3}/u.test(removeUnitPrefix(text)));
+/** Returns whether `text` is a number or a unit label, which is a sign of a data row. */
+function isNumericLabel(text) {
+  return /\d/.test(text) && !/\p{L}{3}/u.test(removeUnitPrefix(text));
+}
+
+function namesUnitAndDate(columns, indexesByField) {
+  const dateIndexes = TURN_DATE_FIELDS.flatMap((field) => indexesByField[field]);
+  return (
+    indexesByField.unit.length > 0 &&
+    dateIndexes.some((index) => !isPossibleStatusName(columns[index]))
+  );
 }
 
 /** Returns 0 for a row that is not a header, and more for each field that its names fit. */
 function scoreHeader(columns, followingRows) {
-  if (listFilledTexts(columns).length < 2 || columns.some(isDataValue)) return 0;
+  if (listFilledTexts(columns).length < 2 || columns.some(isDateCell)) return 0;
   const indexesByField = matchColumnNames(columns);
+  if (columns.some(isNumericLabel) && !namesUnitAndDate(columns, indexesByField)) return 0;
   const fieldCount = Object.values(indexesByField).filter((indexes) => indexes.length > 0).length;
   if (fieldCount >= 2) return fieldCount + 1;
 

@@ -6,6 +6,20 @@ import { createRowLimitError, HEADER_SEARCH_ROW_COUNT, MAX_SHEET_ROW_COUNT } fro
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
+const MAX_CELL_COUNT = 2_000_000;
+
+/** Bounds the parser's memory, which grows with the cell count and not with the file size. */
+function assertCellCount(text, delimiter) {
+  if (text.length <= MAX_CELL_COUNT) return;
+  let offset = 0;
+  for (let cellCount = 0; cellCount <= MAX_CELL_COUNT; cellCount += 1) {
+    offset = text.indexOf(delimiter, offset) + 1;
+    if (offset === 0) return;
+  }
+  throw new DomainError('import_too_many_cells', `The file exceeds ${MAX_CELL_COUNT} cells`, {
+    limit: MAX_CELL_COUNT,
+  });
+}
 
 function parseRows(text, delimiter, maxRowCount) {
   // The parser recognizes an opening quote only directly after the delimiter.
@@ -39,7 +53,9 @@ export function readCsv(bytes) {
     throw new DomainError('import_unsupported_format', 'The file is neither CSV text nor XLSX');
   }
 
-  const { data, errors, meta } = parseRows(text, chooseDelimiter(sample), MAX_SHEET_ROW_COUNT);
+  const delimiter = chooseDelimiter(sample);
+  assertCellCount(text, delimiter);
+  const { data, errors, meta } = parseRows(text, delimiter, MAX_SHEET_ROW_COUNT);
   if (errors.length > 0) {
     const rowNumber = errors[0].row + 1;
     throw new DomainError('import_unbalanced_quote', `Row ${rowNumber}: ${errors[0].message}`, {

@@ -136,6 +136,7 @@ describe('workbook', () => {
 
 it.each([
   ['an empty file', 'import_empty_file', Buffer.alloc(0)],
+  ['three million cells', 'import_too_many_cells', Buffer.alloc(3_000_000, ',')],
   ['an XLS file', 'import_legacy_workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['a PDF file', 'import_unsupported_format', Buffer.from('%PDF-1.7')],
   ['a JPEG file', 'import_unsupported_format', Buffer.from('ffd8ffe000104a46', 'hex')],

@@ -73,6 +73,7 @@ describe('header', () => {
   it.each([
     'UNIT #,MOVE_OUT_DATE',
     'UnitNumber,MoveOutDate',
+    'Unit,Move-out,0-30',
     'Bldg/Unit,Move Out (MM/DD/YY)',
     'Unidad,Fecha de salida',
   ])('is mapped when written as %s', async (header) => {

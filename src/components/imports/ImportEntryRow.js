@@ -6,7 +6,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { SPACING } from '../../theme';
 import { Badge, Icon, Text, Touchable } from '../common';
 
-const NO_BREAK_SPACE = '\u00a0';
 const STATUS_APPEARANCE = {
   new: { tone: 'success', icon: 'add-circle' },
   update: { tone: 'info', icon: 'sync-circle' },
@@ -15,14 +14,12 @@ const STATUS_APPEARANCE = {
 };
 
 function describeDates(dates, previousDates, t, formatDate) {
-  return TURN_DATE_FIELDS.filter((field) => dates[field])
-    .map((field) => {
-      const date = formatDate(dates[field]);
-      const previousDate = previousDates?.[field] && formatDate(previousDates[field]);
-      const text = previousDate ? t('imports:changedDate', { date, previousDate }) : date;
-      return `${t(`imports:fields.${field}`)} ${text}`.replace(/ /g, NO_BREAK_SPACE);
-    })
-    .join(' · ');
+  return TURN_DATE_FIELDS.filter((field) => dates[field]).map((field) => {
+    const date = formatDate(dates[field]);
+    const previousDate = previousDates?.[field] && formatDate(previousDates[field]);
+    const text = previousDate ? t('imports:changedDate', { date, previousDate }) : date;
+    return `${t(`imports:fields.${field}`)} ${text}`;
+  });
 }
 
 function describeReason({ reason, row, property, firstRowNumber }, t) {
@@ -47,7 +44,7 @@ export const ImportEntryRow = memo(function ImportEntryRow({ entry, isSelected, 
   const source = [property?.name ?? row.property, row.unit && rowLabel].filter(Boolean).join(' · ');
   const dates = describeDates(status === 'skipped' ? row : (fields ?? row), turn, t, formatDate);
   const reason = entry.reason ? describeReason(entry, t) : '';
-  const label = [title, statusLabel, source, dates, reason].filter(Boolean).join(', ');
+  const label = [title, statusLabel, source, ...dates, reason].filter(Boolean).join(', ');
 
   const texts = (
     <View style={styles.texts}>
@@ -62,7 +59,13 @@ export const ImportEntryRow = memo(function ImportEntryRow({ entry, isSelected, 
           {source}
         </Text>
       )}
-      {dates !== '' && <Text variant="secondaryStrong">{dates}</Text>}
+      <View style={styles.dates}>
+        {dates.map((text) => (
+          <Text key={text} variant="secondaryStrong">
+            {text}
+          </Text>
+        ))}
+      </View>
       {reason !== '' && (
         <Text variant="secondary" color={entry.isUnreadable ? 'danger' : 'mutedText'}>
           {reason}
@@ -111,4 +114,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
   },
   title: { flexShrink: 1 },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.medium },
 });
