@@ -7,9 +7,9 @@ import {
   recordInspection,
   scrollDownTo,
   selectResult,
-  tapButton,
 } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 // Playwright compiles the app's modules to CommonJS.
 const require = createRequire(import.meta.url);
@@ -27,19 +27,19 @@ function getNoteField(page) {
 }
 
 async function finishWithOneFailure(page) {
-  await tapButton(page, 'Start inspection');
+  await pressButton(page, 'Start inspection');
   await selectResult(page, 'Fail', CAULK);
   await pickPhotos(page, `Take photo: ${CAULK}`, [1]);
   await expect(page.getByRole('button', { name: `Remove a photo: ${CAULK}` })).toBeVisible();
-  await tapButton(page, 'Pass the rest of Bathroom');
+  await pressButton(page, 'Pass the rest of Bathroom');
   await getNoteField(page).fill(NOTE);
-  await tapButton(page, 'Finish inspection');
+  await pressButton(page, 'Finish inspection');
   await expect(page.getByRole('heading', { name: '1 item failed' })).toBeVisible();
 }
 
 async function openTurn(page) {
   await page.getByRole('tab', { name: 'Board' }).click();
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
 }
 
 async function expectPhotoLoaded(page) {
@@ -61,8 +61,8 @@ test('acceptance check 10: a failure is reported with its photo and blocks ready
   await expect(page.getByRole('heading', { name: 'Failed items' })).toBeVisible();
   await expect(page.getByText(NOTE)).toBeVisible();
   await expectPhotoLoaded(page);
-  await tapButton(page, 'Open punch list');
-  await tapButton(page, 'Mark ready');
+  await pressButton(page, 'Open punch list');
+  await pressButton(page, 'Mark ready');
   await expect(page.getByRole('dialog', { name: "Unit 204 isn't ready yet" })).toContainText(
     '1 inspection item failed',
   );
@@ -78,16 +78,16 @@ test('a unit becomes ready after its failure is fixed and re-checked', async ({
   await openTurn(techPage);
   await finishWithOneFailure(techPage);
 
-  await tapButton(techPage, 'Open punch list');
+  await pressButton(techPage, 'Open punch list');
   await techPage.getByRole('checkbox', { name: CAULK }).click();
-  await tapButton(techPage, 'Re-check failed items');
+  await pressButton(techPage, 'Re-check failed items');
   await selectResult(techPage, 'Pass', CAULK);
-  await tapButton(techPage, 'Finish inspection');
+  await pressButton(techPage, 'Finish inspection');
   const managerPage = await openDevice(team.manager);
   await openInspectionsTab(managerPage);
-  await tapButton(managerPage, /^Final inspection, Passed/);
-  await tapButton(managerPage, 'Open this turn');
-  await tapButton(managerPage, 'Mark ready');
+  await pressButton(managerPage, /^Final inspection, Passed/);
+  await pressButton(managerPage, 'Open this turn');
+  await pressButton(managerPage, 'Mark ready');
 
   await expect
     .poll(async () => (await team.manager.pullChanges()).changes.turns[0].phase)
@@ -112,7 +112,7 @@ test('the 25-item starter inspection with one failure takes 11 taps, apart from 
     );
   });
 
-  await tapButton(page, 'Start inspection');
+  await pressButton(page, 'Start inspection');
   await selectResult(page, 'Fail', items[0].label);
   for (const area of new Set(items.map((item) => item.area))) {
     for (const { label } of items.filter((item) => item.area === area && item.photoRequired)) {
@@ -121,9 +121,9 @@ test('the 25-item starter inspection with one failure takes 11 taps, apart from 
       await pickPhotos(page, `Take photo: ${label}`, [1]);
     }
     await scrollDownTo(page, page.getByRole('button', { name: `Pass the rest of ${area}` }));
-    await tapButton(page, `Pass the rest of ${area}`);
+    await pressButton(page, `Pass the rest of ${area}`);
   }
-  await tapButton(page, 'Finish inspection');
+  await pressButton(page, 'Finish inspection');
 
   await expect(page.getByLabel('Passed: 24')).toBeVisible();
   const tappedLabels = await page.evaluate(() => globalThis.tappedLabels);
@@ -143,11 +143,11 @@ test('a draft opens at its first open item, and the next one is a tap away', asy
   const page = await openDevice(team.tech);
   await openInspectionsTab(page);
 
-  await tapButton(page, 'Continue inspection');
+  await pressButton(page, 'Continue inspection');
   await expect(page.getByRole('radio', { name: 'Pass: Item 17' })).toBeInViewport();
 
   await selectResult(page, 'Pass', 'Item 17');
-  await tapButton(page, 'Next open item · 1 left');
+  await pressButton(page, 'Next open item · 1 left');
   await expect(page.getByRole('radio', { name: 'Pass: Item 33' })).toBeInViewport();
 });
 
@@ -161,14 +161,14 @@ test('a draft keeps its result and its note across a restart while the server is
   const page = await openDevice(team.tech);
   await openTurn(page);
   await page.route(`${server.url}/**`, (route) => route.abort());
-  await tapButton(page, 'Start inspection');
+  await pressButton(page, 'Start inspection');
   await selectResult(page, 'Fail', CAULK);
   await getNoteField(page).fill(NOTE);
   await expect(page.getByRole('button', { name: 'Offline – 3 changes pending' })).toBeVisible();
 
   await page.reload();
   await openInspectionsTab(page);
-  await tapButton(page, 'Continue inspection');
+  await pressButton(page, 'Continue inspection');
 
   await expect(page.getByRole('radio', { name: `Fail: ${CAULK}` })).toBeChecked();
   await expect(getNoteField(page)).toHaveValue(NOTE);
@@ -184,17 +184,17 @@ test('a turn, its punch work and an inspection that were all created offline rea
     buildChecklistItem({ propertyId: team.property.id, kind: 'punch', photoRequired: true }),
   );
   const page = await openDevice(team.serviceManager);
-  await tapButton(page, /^(Turn|Start your first turn)$/);
+  await pressButton(page, /^(Turn|Start your first turn)$/);
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: 'Units' }).fill('204');
   await page.getByRole('textbox', { name: 'Access note' }).fill('Lockbox 4417');
-  await tapButton(page, 'Start turn');
+  await pressButton(page, 'Start turn');
   await page.getByRole('checkbox', { name: 'Run the disposal' }).click();
   await pickPhotos(page, 'Take photo', [2]);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
-  await tapButton(page, 'Mark done');
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Inspections');
+  await pressButton(page, 'Mark done');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Inspections');
   await finishWithOneFailure(page);
 
   await page.context().setOffline(false);
@@ -204,11 +204,11 @@ test('a turn, its punch work and an inspection that were all created offline rea
   const freshPage = await openDevice(team.manager);
 
   await openInspectionsTab(freshPage);
-  await tapButton(freshPage, /^Final inspection, 1 fail, Marcus Bell/);
+  await pressButton(freshPage, /^Final inspection, 1 fail, Marcus Bell/);
   await expect(freshPage.getByLabel('Passed: 1')).toBeVisible();
   await expect(freshPage.getByText(NOTE)).toBeVisible();
   await expectPhotoLoaded(freshPage);
-  await tapButton(freshPage, 'Open punch list');
+  await pressButton(freshPage, 'Open punch list');
   await expect(freshPage.getByText('Access: Lockbox 4417')).toBeVisible();
   await expect(freshPage.getByRole('checkbox', { name: 'Run the disposal' })).toBeChecked();
   await expect(freshPage.getByRole('checkbox', { name: CAULK })).not.toBeChecked();

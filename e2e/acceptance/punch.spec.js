@@ -1,6 +1,6 @@
-import { tapButton } from '../support/inspections.js';
 import { completeWithPhoto, getPunchItem } from '../support/punch.js';
 import { expect, test } from '../support/test.js';
+import { closeSheet, pressButton } from '../support/userActions.js';
 
 const ITEM_LABEL = 'Check under sink for leaks';
 
@@ -11,11 +11,11 @@ test('cancelling the Evidence sheet leaves a photo-required item undone', async 
   openDevice,
 }) => {
   const page = await openDevice(team.tech);
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await getPunchItem(page, ITEM_LABEL).click();
   await expect(page.getByText('Proof required')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 20, y: 20 } });
+  await closeSheet(page);
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getPunchItem(page, ITEM_LABEL)).not.toBeChecked();
@@ -26,11 +26,11 @@ test('the reason "Not accessible" completes the item and is logged with name, ro
   openDevice,
 }) => {
   const page = await openDevice(team.tech);
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
 
   await getPunchItem(page, ITEM_LABEL).click();
   await page.getByLabel('Preset reason').selectOption('Not accessible');
-  await tapButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
 
   await expect(getPunchItem(page, ITEM_LABEL)).toBeChecked();
   await page.getByRole('tab', { name: 'Activity' }).click();
@@ -44,7 +44,7 @@ test('a photo taken offline uploads after reconnecting and reaches a second devi
   openDevice,
 }) => {
   const techPage = await openDevice(team.tech);
-  await tapButton(techPage, /^Unit 204/);
+  await pressButton(techPage, /^Unit 204/);
   await techPage.context().setOffline(true);
 
   await completeWithPhoto(techPage, ITEM_LABEL);
@@ -55,8 +55,8 @@ test('a photo taken offline uploads after reconnecting and reaches a second devi
   await expect(getPunchItem(techPage, ITEM_LABEL)).not.toContainText('Upload');
 
   const managerPage = await openDevice(team.manager);
-  await tapButton(managerPage, /^Unit 204/);
-  await tapButton(managerPage, 'Open photo');
+  await pressButton(managerPage, /^Unit 204/);
+  await pressButton(managerPage, 'Open photo');
   await expect(managerPage.getByAltText('Full-size photo')).toHaveJSProperty('naturalWidth', 1600);
 });
 
@@ -66,11 +66,11 @@ test('a second device reads "Upload pending", then shows the photo unprompted', 
 }) => {
   const techPage = await openDevice(team.tech);
   await techPage.route('**/evidence/*/photo', (route) => route.abort());
-  await tapButton(techPage, /^Unit 204/);
+  await pressButton(techPage, /^Unit 204/);
   const managerPage = await openDevice(team.manager);
-  await tapButton(managerPage, /^Unit 204/);
+  await pressButton(managerPage, /^Unit 204/);
   await completeWithPhoto(techPage, ITEM_LABEL);
-  await tapButton(managerPage, 'Open photo, Upload pending');
+  await pressButton(managerPage, 'Open photo, Upload pending');
   await expect(managerPage.getByText("This photo hasn't arrived yet")).toBeVisible();
 
   await techPage.unrouteAll();

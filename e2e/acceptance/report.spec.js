@@ -6,9 +6,9 @@ import {
   recordInspection,
   selectResult,
   shareReport,
-  tapButton,
 } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 const LONG_NOTE =
   'Water has lifted the finish along the back edge and the board beneath it is soft. Replace the panel, seal the joint and check the supply line again after a day. '.repeat(
@@ -28,7 +28,7 @@ test('a report with 40 photos builds offline, with no split photo or blank page,
   await team.createTurn({ punchItems: [] });
   const page = await openDevice(team.tech, { viewport: { width: 390, height: 2800 } });
   await openInspectionsTab(page);
-  await tapButton(page, 'Start inspection');
+  await pressButton(page, 'Start inspection');
   await page.context().setOffline(true);
   for (const [index, label] of labels.entries()) {
     await selectResult(page, 'Fail', label);
@@ -40,7 +40,7 @@ test('a report with 40 photos builds offline, with no split photo or blank page,
     });
   }
   await selectResult(page, 'Pass', 'Flooring');
-  await tapButton(page, 'Finish inspection');
+  await pressButton(page, 'Finish inspection');
 
   const reportPage = await shareReport(page);
   const bytes = await reportPage.pdf({
@@ -78,7 +78,7 @@ test("a manager's report holds the photos that a tech took at move-out and at th
   await recordInspection({ ...inspection, items: [{ result: 'pass', photoCount: 1 }] });
   await page.reload();
   await openInspectionsTab(page);
-  await tapButton(page, /^Final inspection, Passed/);
+  await pressButton(page, /^Final inspection, Passed/);
   await expect(page.getByRole('button', { name: 'Open photo', exact: true })).toHaveCount(2);
 
   const reportPage = await shareReport(page);
@@ -102,7 +102,7 @@ test('markup in a label or a note stays text in the report', async ({ team, open
   });
   const page = await openDevice(team.manager);
   await openInspectionsTab(page);
-  await tapButton(page, /^Final inspection/);
+  await pressButton(page, /^Final inspection/);
 
   const reportPage = await shareReport(page);
 

@@ -1,11 +1,7 @@
 import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { createWorkspace } from '../../server/test/support/workspaces.js';
-import { tapButton } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { fillFields, pressButton } from '../support/userActions.js';
 
 test('a new turn shows the three items of its template, one with a camera badge', async ({
   server,
@@ -14,26 +10,26 @@ test('a new turn shows the three items of its template, one with a camera badge'
   const manager = await createWorkspace(server);
   const page = await openDevice(manager);
 
-  await tapButton(page, 'Add your first property');
-  await fillField(page, 'Property name', 'Cedar Court');
-  await fillField(page, 'Number of units', '120');
-  await tapButton(page, 'Checklists: Starter checklists');
+  await pressButton(page, 'Add your first property');
+  await fillFields(page, { 'Property name': 'Cedar Court' });
+  await fillFields(page, { 'Number of units': '120' });
+  await pressButton(page, 'Checklists: Starter checklists');
   await page.getByRole('radio', { name: 'Empty checklists' }).click();
-  await tapButton(page, 'Add property');
+  await pressButton(page, 'Add property');
 
-  await tapButton(page, 'Punch list');
-  await tapButton(page, 'Paste a list');
-  await fillField(page, 'Items, one per line', 'Kitchen:\nRun the disposal\nTighten hinges');
-  await tapButton(page, 'Add 2 items');
-  await tapButton(page, 'New item');
-  await fillField(page, 'Item', 'Check under sink for leaks');
+  await pressButton(page, /^Punch list/);
+  await pressButton(page, 'Paste a list');
+  await fillFields(page, { 'Items, one per line': 'Kitchen:\nRun the disposal\nTighten hinges' });
+  await pressButton(page, 'Add 2 items');
+  await pressButton(page, 'New item');
+  await fillFields(page, { Item: 'Check under sink for leaks' });
   await page.getByRole('switch', { name: 'Photo required' }).click();
-  await tapButton(page, 'Add item');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Add item');
+  await pressButton(page, 'Back');
 
-  await tapButton(page, 'Start a turn');
-  await fillField(page, 'Units', '204');
-  await tapButton(page, 'Start turn');
+  await pressButton(page, /^Start a turn/);
+  await fillFields(page, { Units: '204' });
+  await pressButton(page, 'Start turn');
 
   await expect(page.getByRole('checkbox')).toContainText([
     'Run the disposal',
@@ -53,27 +49,27 @@ test('a turn goes from creation to ready across two devices', async ({ team, ope
     buildChecklistItem({ propertyId: team.property.id, kind: 'punch' }),
   );
   const managerPage = await openDevice(team.manager);
-  await tapButton(managerPage, 'Start your first turn');
-  await fillField(managerPage, 'Units', '204');
-  await tapButton(managerPage, 'Tech: Unassigned');
+  await pressButton(managerPage, 'Start your first turn');
+  await fillFields(managerPage, { Units: '204' });
+  await pressButton(managerPage, 'Tech: Unassigned');
   await managerPage.getByRole('radio', { name: 'Luis Ortega' }).click();
-  await tapButton(managerPage, 'Start turn');
+  await pressButton(managerPage, 'Start turn');
 
-  await tapButton(managerPage, 'Start work');
-  await tapButton(managerPage, 'Move to Punch');
-  await tapButton(managerPage, 'Move to Inspection');
-  await tapButton(managerPage, 'Mark ready');
-  await tapButton(managerPage, '1 punch item is open');
+  await pressButton(managerPage, 'Start work');
+  await pressButton(managerPage, 'Move to Punch');
+  await pressButton(managerPage, 'Move to Inspection');
+  await pressButton(managerPage, 'Mark ready');
+  await pressButton(managerPage, /^1 punch item is open/);
 
   const techPage = await openDevice(team.tech);
-  await tapButton(techPage, /^Unit 204/);
+  await pressButton(techPage, /^Unit 204/);
   await techPage.getByRole('checkbox', { name: 'Run the disposal' }).click();
   await expect(managerPage.getByRole('checkbox', { name: 'Run the disposal' })).toBeChecked();
 
-  await tapButton(managerPage, 'Mark ready');
-  await tapButton(managerPage, 'Mark ready anyway');
+  await pressButton(managerPage, 'Mark ready');
+  await pressButton(managerPage, 'Mark ready anyway');
 
   await expect(managerPage.getByRole('heading', { name: 'Unit 204 is ready' })).toBeVisible();
-  await tapButton(techPage, 'Back');
+  await pressButton(techPage, 'Back');
   await expect(techPage.getByRole('heading', { name: 'No active turns' })).toBeVisible();
 });

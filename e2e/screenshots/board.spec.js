@@ -1,8 +1,8 @@
 import { createWorkspace } from '../../server/test/support/workspaces.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createPortfolio } from '../support/createPortfolio.js';
-import { tapButton } from '../support/inspections.js';
 import { test } from '../support/test.js';
+import { closeSheet, pressButton } from '../support/userActions.js';
 
 test('Board of a manager', async ({ server, team, openDevice }) => {
   await createPortfolio(team, server);
@@ -10,17 +10,17 @@ test('Board of a manager', async ({ server, team, openDevice }) => {
   await page.getByText('Unit 204').waitFor();
   await captureScreen(page, 'board/filled');
 
-  await tapButton(page, 'More options');
+  await pressButton(page, 'More options');
   await captureScreen(page, 'board/menu');
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 8, y: 8 } });
+  await closeSheet(page);
 
-  await tapButton(page, 'Board, All properties');
+  await pressButton(page, 'Board, All properties');
   await captureScreen(page, 'board/property-filter');
   await page.getByRole('radio', { name: 'Cedar Court' }).click();
   await page.getByRole('checkbox', { name: 'Due or late' }).click();
   await captureScreen(page, 'board/no-match');
 
-  await tapButton(page, 'Search');
+  await pressButton(page, 'Search');
   await page.getByRole('textbox', { name: 'Search by unit' }).fill('pent');
   await captureScreen(page, 'board/search');
 });
@@ -40,7 +40,7 @@ test('Board in Spanish', async ({ server, team, openDevice }) => {
   await page.getByText('Unidad 204').waitFor();
   await captureScreen(page, 'board/spanish');
 
-  await tapButton(page, /^Unidad 204/);
+  await pressButton(page, /^Unidad 204/);
   await captureScreen(page, 'turns/detail-spanish');
 });
 
@@ -48,7 +48,7 @@ test('Board without turns', async ({ server, team, openDevice }) => {
   const page = await openDevice(await createWorkspace(server));
   await page.getByText('Add your first property').waitFor();
   await captureScreen(page, 'board/first-run');
-  await tapButton(page, 'Start a turn');
+  await pressButton(page, /^Start a turn/);
   await captureScreen(page, 'turns/no-property');
 
   const managerPage = await openDevice(team.manager);

@@ -8,9 +8,9 @@ import {
   recordInspection,
   scrollDownTo,
   shareReport,
-  tapButton,
 } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 const TOILET = { area: 'Bathroom', label: 'Toilet flushes and refills' };
 const CAULK = { area: 'Bathroom', label: 'Tub caulk is clean and sealed' };
@@ -64,9 +64,9 @@ test('empty states', async ({ team, openDevice }) => {
   await expect(page.getByText('No units to inspect')).toBeVisible();
   await captureScreen(page, 'inspections/tab-empty');
   await team.createTurn();
-  await tapButton(page, 'Inspections of Unit 204');
+  await pressButton(page, /^Inspections of Unit 204/);
   await captureScreen(page, 'inspections/turn-empty');
-  await tapButton(page, 'Start inspection');
+  await pressButton(page, 'Start inspection');
   await captureScreen(page, 'inspections/empty-template');
 });
 
@@ -78,15 +78,15 @@ test('lists and report', async ({ team, openDevice }) => {
   await openInspectionsTab(page);
   await expect(page.getByRole('button', { name: 'Start inspection' })).toBeVisible();
   await captureScreen(page, 'inspections/tab');
-  await tapButton(page, 'Search by unit');
+  await pressButton(page, 'Search by unit');
   await page.getByRole('textbox').fill('999');
   await captureScreen(page, 'inspections/tab-no-match');
   await page.getByRole('textbox').fill('pent');
   await captureScreen(page, 'inspections/tab-long-text');
-  await tapButton(page, 'Close search');
-  await tapButton(page, 'Inspections of Unit 204');
+  await pressButton(page, 'Close search');
+  await pressButton(page, /^Inspections of Unit 204/);
   await captureScreen(page, 'inspections/turn');
-  await tapButton(page, /^Final inspection/);
+  await pressButton(page, /^Final inspection/);
   await captureScreen(page, 'inspections/report');
 
   const reportPage = await shareReport(page);
@@ -94,7 +94,7 @@ test('lists and report', async ({ team, openDevice }) => {
   await reportPage.close();
   await scrollDownTo(page, page.getByText('The cabinet is sealed'));
   await captureScreen(page, 'inspections/report-comparison');
-  await tapButton(page, 'Re-check failed items');
+  await pressButton(page, 'Re-check failed items');
   await captureScreen(page, 'inspections/recheck');
 });
 
@@ -102,18 +102,18 @@ test('checklist', async ({ team, openDevice }) => {
   const page = await openDevice(team.tech);
   await createDraftTurn(team, page);
   await openInspectionsTab(page);
-  await tapButton(page, 'Continue inspection');
+  await pressButton(page, 'Continue inspection');
   await expect(page.getByRole('button', { name: 'Open photo', exact: true })).toHaveCount(2);
   await captureScreen(page, 'inspections/checklist');
-  await tapButton(page, 'Remove a photo');
+  await pressButton(page, /^Remove a photo/);
   await captureScreen(page, 'inspections/remove-photo');
-  await tapButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await page.context().setOffline(true);
-  await tapButton(page, 'Next open item');
+  await pressButton(page, /^Next open item/);
   await captureScreen(page, 'inspections/checklist-offline');
-  await tapButton(page, 'More options');
+  await pressButton(page, 'More options');
   await captureScreen(page, 'inspections/menu');
-  await tapButton(page, 'Discard draft');
+  await pressButton(page, 'Discard draft');
   await captureScreen(page, 'inspections/discard');
 });
 
@@ -121,7 +121,7 @@ test('read-only and discarded draft', async ({ team, openDevice }) => {
   const page = await openDevice(team.regionalManager);
   await createDraftTurn(team, page);
   await openInspectionsTab(page);
-  await tapButton(page, /^Final inspection/);
+  await pressButton(page, /^Final inspection/);
   await captureScreen(page, 'inspections/checklist-read-only');
   const [{ id: inspectionId, turnId }] = (await team.tech.pullChanges()).changes.inspections;
   await team.tech.applyMutation('discardInspection', { turnId, inspectionId });
@@ -133,8 +133,8 @@ test('Spanish', async ({ team, openDevice }) => {
   const page = await openDevice(team.tech, { locale: 'es-US' });
   await createInspectedTurn(team, page);
   await page.getByRole('tab', { name: 'Inspecciones' }).click();
-  await tapButton(page, /^Inspección final/);
+  await pressButton(page, /^Inspección final/);
   await captureScreen(page, 'inspections/report-spanish');
-  await tapButton(page, 'Revisar las fallas');
+  await pressButton(page, 'Revisar las fallas');
   await captureScreen(page, 'inspections/checklist-spanish');
 });

@@ -10,9 +10,10 @@ import {
 import { addMember } from '../../server/test/support/workspaces.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createNoisyPhoto } from '../support/createNoisyPhoto.js';
-import { pickPhotos, recordInspection, tapButton } from '../support/inspections.js';
+import { pickPhotos, recordInspection } from '../support/inspections.js';
 import { completeWithPhoto, getPunchItem } from '../support/punch.js';
 import { expect, test } from '../support/test.js';
+import { chooseFiles, closeSheet, pressButton } from '../support/userActions.js';
 
 const CORRUPT_PHOTO = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 
@@ -76,28 +77,20 @@ async function recordWork({ tech }, turn, page) {
   }
 }
 
-function closeSheet(page) {
-  return page
-    .getByRole('button', { name: /^(Close|Cerrar)$/ })
-    .click({ position: { x: 20, y: 20 } });
-}
-
 test('the punch list and Evidence sheet of a tech', async ({ team, openDevice }) => {
   const turn = await createTurn(team, { accessNote: 'Lockbox 4471' });
   const page = await openDevice(team.tech);
   await recordWork(team, turn, page);
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await expect(page.getByRole('button', { name: 'Open photo', exact: true })).toBeVisible();
   await captureScreen(page, 'punch/list');
 
   await getPunchItem(page, 'Check under sink').click();
   await captureScreen(page, 'punch/evidence');
   await page.getByLabel('Preset reason').selectOption('Other');
-  await tapButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await captureScreen(page, 'punch/evidence-error');
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(CORRUPT_PHOTO);
+  await chooseFiles(page, 'Choose from library', CORRUPT_PHOTO);
   await expect(page.getByText(/^Those photos couldn't be opened/)).toBeVisible();
   await captureScreen(page, 'punch/evidence-failure');
   await pickPhotos(page, 'Choose from library', [4, 5]);
@@ -105,9 +98,9 @@ test('the punch list and Evidence sheet of a tech', async ({ team, openDevice })
   await captureScreen(page, 'punch/evidence-photos');
 
   await page.context().setOffline(true);
-  await tapButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await captureScreen(page, 'punch/offline');
-  await tapButton(page, 'Add punch item');
+  await pressButton(page, 'Add punch item');
   await captureScreen(page, 'punch/add-item');
 });
 
@@ -116,7 +109,7 @@ test('the item sheet, photo viewer and activity of a manager', async ({ team, op
   const page = await openDevice(team.serviceManager);
   await recordYesterday(team, turn.id);
   await recordWork(team, turn, page);
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await expect(page.getByRole('button', { name: 'Open photo', exact: true })).toBeVisible();
   await captureScreen(page, 'punch/manager');
 
@@ -129,10 +122,10 @@ test('the item sheet, photo viewer and activity of a manager', async ({ team, op
   await page.mouse.dblclick(195, 400, { delay: 40 });
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(390);
   await captureScreen(page, 'photos/zoomed');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Remove from this unit');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Remove from this unit');
   await captureScreen(page, 'punch/remove');
-  await tapButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await page.getByRole('tab', { name: 'Activity' }).click();
   await captureScreen(page, 'activity/feed');
@@ -141,7 +134,7 @@ test('the item sheet, photo viewer and activity of a manager', async ({ team, op
 test('rework items and activity in Spanish', async ({ team, openDevice }) => {
   const turn = await team.createTurn({ punchItems: [] });
   const page = await openDevice(team.tech, { locale: 'es-US' });
-  await tapButton(page, /^Unidad 204/);
+  await pressButton(page, /^Unidad 204/);
   await captureScreen(page, 'punch/empty-es');
 
   const failure = {
@@ -174,7 +167,7 @@ test('locked punch lists', async ({ server, team, openDevice }) => {
   });
   const page = await openDevice(otherTech);
   await page.getByLabel(/^Mine/).click();
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await captureScreen(page, 'punch/other-tech');
 
   await team.manager.applyMutation('cancelTurn', { turnId: turn.id });
@@ -184,7 +177,7 @@ test('locked punch lists', async ({ server, team, openDevice }) => {
   await expect(page.getByRole('button', { name: /^Read-only/ })).toBeVisible();
   await captureScreen(page, 'punch/cancelled-read-only');
 
-  await tapButton(page, 'Open photo');
+  await pressButton(page, 'Open photo');
   await captureScreen(page, 'photos/upload-pending');
 });
 
@@ -192,17 +185,17 @@ test('pending changes', async ({ team, openDevice }) => {
   const turn = await createTurn(team);
   const page = await openDevice(team.tech);
   await page.route('**/evidence/*/photo', (route) => route.fulfill({ status: 413 }));
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await page.context().setOffline(true);
   await completeWithPhoto(page, 'Clean oven');
-  await tapButton(page, 'Add punch item');
+  await pressButton(page, 'Add punch item');
   await page.getByRole('textbox', { name: 'Item' }).fill('Patch the closet wall');
   await page.getByRole('textbox', { name: 'Area' }).fill('Bedroom');
-  await tapButton(page, 'Add item');
+  await pressButton(page, 'Add item');
   await page.getByRole('tab', { name: 'Activity' }).click();
   await page.getByLabel('Add a comment').fill('Subfloor under the dishwasher is still wet.');
-  await tapButton(page, 'Send comment');
-  await tapButton(page, 'Offline – 3 changes pending');
+  await pressButton(page, 'Send comment');
+  await pressButton(page, 'Offline – 3 changes pending');
   await captureScreen(page, 'pending/queued');
 
   await team.manager.applyMutation('cancelTurn', { turnId: turn.id });
@@ -210,9 +203,9 @@ test('pending changes', async ({ team, openDevice }) => {
   await expect(page.getByText("2 changes weren't accepted")).toBeVisible();
   await captureScreen(page, 'pending/rejected');
 
-  await tapButton(page, 'Discard all');
+  await pressButton(page, 'Discard all');
   await captureScreen(page, 'pending/discard');
-  await tapButton(page, 'Discard all');
+  await pressButton(page, 'Discard all');
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await captureScreen(page, 'pending/empty');
 });

@@ -1,67 +1,67 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { createPortfolio } from '../support/createPortfolio.js';
-import { tapButton } from '../support/inspections.js';
 import { test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 test.beforeEach(({ team, server }) => createPortfolio(team, server));
 
 test('Turn Detail and its sheets', async ({ team, openDevice }) => {
   const page = await openDevice(team.manager);
-  await tapButton(page, /^Unit 204/);
+  await pressButton(page, /^Unit 204/);
   await captureScreen(page, 'turns/detail');
 
-  await tapButton(page, 'More options');
+  await pressButton(page, 'More options');
   await captureScreen(page, 'turns/menu');
-  await tapButton(page, 'Assign a tech');
+  await pressButton(page, 'Assign a tech');
   await captureScreen(page, 'turns/assign-tech');
   await page.getByRole('radio', { name: 'Luis Ortega' }).click();
 
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Mark ready');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Mark ready');
   await captureScreen(page, 'turns/blockers');
-  await tapButton(page, 'Go to punch list');
+  await pressButton(page, 'Go to punch list');
 
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Cancel turn');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Cancel turn');
   await captureScreen(page, 'turns/cancel');
 });
 
 test('a turn that becomes ready', async ({ team, openDevice }) => {
   const page = await openDevice(team.manager);
-  await tapButton(page, /^Unit 7/);
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Mark ready');
+  await pressButton(page, /^Unit 7/);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Mark ready');
   await captureScreen(page, 'turns/no-inspection');
 
-  await tapButton(page, 'Mark ready anyway');
+  await pressButton(page, 'Mark ready anyway');
   await page.getByText('Unit 7 is ready').waitFor();
   await captureScreen(page, 'turns/success');
-  await tapButton(page, 'Done');
+  await pressButton(page, 'Done');
   await captureScreen(page, 'turns/closed');
 
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Restore turn');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Restore turn');
   await captureScreen(page, 'turns/restore');
 });
 
 test('New and Edit Turn', async ({ team, openDevice }) => {
   const page = await openDevice(team.manager);
-  await tapButton(page, 'New turn');
+  await pressButton(page, 'New turn');
   await captureScreen(page, 'turns/new');
 
-  await tapButton(page, 'Property: Choose');
+  await pressButton(page, 'Property: Choose');
   await page.getByRole('radio', { name: 'Cedar Court' }).click();
   await page.getByRole('textbox', { name: 'Units' }).fill('203, 204, 205');
-  await tapButton(page, 'Start 3 turns');
+  await pressButton(page, 'Start 3 turns');
   await captureScreen(page, 'turns/new-duplicate');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Discard');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
 
-  await tapButton(page, /^Unit 204/);
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Edit turn');
+  await pressButton(page, /^Unit 204/);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Edit turn');
   await page.getByRole('radio', { name: 'Ready date: +14 days' }).click();
-  await tapButton(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('textbox', { name: 'Access note' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'turns/edit');
 });
@@ -70,10 +70,10 @@ test('a closed turn that cannot be loaded offline', async ({ team, openDevice })
   const turn = await team.createTurn({ unit: '310' });
   await team.manager.applyMutation('cancelTurn', { turnId: turn.id });
   const page = await openDevice(team.manager);
-  await tapButton(page, 'More options');
-  await tapButton(page, 'History');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'History');
   await page.context().setOffline(true);
-  await tapButton(page, /^Unit 310/);
+  await pressButton(page, /^Unit 310/);
   await page.getByText("It will load when you're back online").waitFor();
   await captureScreen(page, 'turns/not-loaded');
 });
@@ -85,7 +85,7 @@ test('Board and Turn Detail in a read-only workspace', async ({ team, openDevice
   await page.getByText('Unit 204').waitFor();
   await captureScreen(page, 'board/read-only');
 
-  await tapButton(page, /^Unit 204/);
-  await tapButton(page, 'More options');
+  await pressButton(page, /^Unit 204/);
+  await pressButton(page, 'More options');
   await captureScreen(page, 'turns/read-only');
 });

@@ -4,6 +4,7 @@ import {
 } from '@keyturn/domain/test/support/inspectionBuilders.js';
 import { createNoisyPhoto } from './createNoisyPhoto.js';
 import { expect } from './test.js';
+import { chooseFiles, pressButton } from './userActions.js';
 
 async function applyMutations(client, mutations) {
   const results = await client.pushMutations(mutations);
@@ -24,10 +25,6 @@ export async function recordInspection({ client, page, turnId, items, ...options
   }
 }
 
-export function tapButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 export function selectResult(page, result, label) {
   return page.getByRole('radio', { name: `${result}: ${label}` }).click();
 }
@@ -36,14 +33,10 @@ export function openInspectionsTab(page) {
   return page.getByRole('tab', { name: 'Inspections' }).click();
 }
 
-/** Taps a button that opens the camera or the library, and hands it a photo for each of `numbers`. */
+/** Presses a button that opens the camera or the library, and hands it a photo for each of `numbers`. */
 export async function pickPhotos(page, buttonName, numbers) {
   const files = await Promise.all(numbers.map((number) => createNoisyPhoto(page, number)));
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, buttonName),
-  ]);
-  await fileChooser.setFiles(files);
+  await chooseFiles(page, buttonName, files);
 }
 
 /** Scrolls a virtualized list down until it renders `locator`, and brings that into view. */
@@ -60,7 +53,7 @@ export async function scrollDownTo(page, locator) {
 export async function shareReport(page) {
   const [reportPage] = await Promise.all([
     page.waitForEvent('popup', { timeout: 90_000 }),
-    tapButton(page, 'Share as PDF'),
+    pressButton(page, 'Share as PDF'),
   ]);
   await reportPage.waitForURL(/^blob:/);
   return reportPage;

@@ -1,5 +1,6 @@
-import { pickPhotos, tapButton } from './inspections.js';
+import { pickPhotos } from './inspections.js';
 import { expect } from './test.js';
+import { pressButton } from './userActions.js';
 
 export function getPunchItem(page, label) {
   return page.getByRole('checkbox', { name: label });
@@ -10,6 +11,6 @@ export async function completeWithPhoto(page, label) {
   await getPunchItem(page, label).click();
   await pickPhotos(page, 'Take photo', [1]);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
-  await tapButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await expect(getPunchItem(page, label)).toBeChecked();
 }
