@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { RADII, SPACING, TAP_SIZE, useTheme } from '../../theme';
 import { Text } from './Text';
 
 /** The label above a form control, and its error or hint below. */
 export function Field({ label, hint, errorMessage, children }) {
+  useErrorAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {Boolean(label) && <Text variant="secondaryStrong">{label}</Text>}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ const ICONS_BY_TONE = {
 /** A tinted message. Renders nothing without `message`. */
 export function Notice({ message, tone = 'danger', icon = ICONS_BY_TONE[tone] }) {
   const { tones } = useTheme();
+  useErrorAnnouncement(tone === 'danger' ? message : null);
   if (!message) return null;
   return (
     <View

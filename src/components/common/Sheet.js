@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING, TAP_SIZE, useTheme } from '../../theme';
 import { ButtonRow } from './ButtonRow';
 import { useIsSheetCovered } from './SheetHost';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -32,8 +33,9 @@ function useAndroidBackButton(onPress) {
 }
 
 /**
- * A bottom sheet that is open while mounted. Its content renders in a portal, outside the screen's
- * navigation context: call `useNavigation` in the component that renders the `Sheet`.
+ * A bottom sheet that is open while it is mounted and its screen is focused. Its content renders in
+ * a portal above every screen and unmounts while the screen is covered, so keep form state in the
+ * component that renders the `Sheet`.
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.overline] A section label above the title.
@@ -42,7 +44,11 @@ function useAndroidBackButton(onPress) {
  * @param {boolean} [props.canSwipeToClose]
  * @param {() => void} props.onClose Called for a backdrop tap, a swipe down and Android's back button.
  */
-export function Sheet({
+export function Sheet(props) {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
   title,
   overline,
   message,
@@ -58,18 +64,20 @@ export function Sheet({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const isCovered = useIsSheetCovered();
   useAndroidBackButton(onClose);
+  // Runs before the portal mounts the content, so a field with `autoFocus` keeps its keyboard.
   useEffect(() => Keyboard.dismiss(), []);
 
   const maxHeight = windowHeight - insets.top - keyboardHeight - TAP_SIZE;
   const paddingBottom = Math.max(keyboardHeight > 0 ? 0 : insets.bottom, SPACING.gutter);
 
   return (
-    <Portal>
+    <NavigationPortal>
       <View
         role="dialog"
         aria-modal={!isCovered}
         aria-label={title}
         aria-hidden={isCovered}
+        collapsable={false}
         style={StyleSheet.absoluteFill}
         onAccessibilityEscape={onClose}
       >
@@ -78,6 +86,9 @@ export function Sheet({
           aria-label={t('common:close')}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
           onPress={onClose}
+        />
+        <View
+          style={[styles.keyboardArea, { height: keyboardHeight, backgroundColor: colors.card }]}
         />
         <BottomSheet
           accessible={false}
@@ -91,11 +102,7 @@ export function Sheet({
           onClose={onClose}
         >
           <BottomSheetView style={{ maxHeight, paddingBottom }}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
+            <SheetScrollView>
               <View style={styles.titles}>
                 {Boolean(overline) && (
                   <Text variant="sectionLabel" color="mutedText">
@@ -108,11 +115,21 @@ export function Sheet({
                 {Boolean(message) && <Text color="mutedText">{message}</Text>}
               </View>
               {children}
-            </ScrollView>
+            </SheetScrollView>
             {Boolean(actions) && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
           </BottomSheetView>
         </BottomSheet>
       </View>
+    </NavigationPortal>
+  );
+}
+
+/** A portal that passes the screen's navigation object on, which a nested `Sheet` needs. */
+function NavigationPortal({ children }) {
+  const navigation = useNavigation();
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>{children}</NavigationContext>
     </Portal>
   );
 }
@@ -137,7 +154,8 @@ const styles = StyleSheet.create({
     marginVertical: 10,
     borderRadius: RADII.pill,
   },
-  content: { gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
+  // Fills the gap below the sheet while the keyboard slides in or out.
+  keyboardArea: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   titles: { gap: SPACING.tiny },
   actions: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.medium },
 });

@@ -18,6 +18,7 @@ export * from './FormSheet';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconSquare';
+export * from './KeyboardScrollView';
 export * from './List';
 export * from './ListRow';
 export * from './MenuSheet';

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read `message` when it appears, since only Android implements `aria-live`. */
+export function useErrorAnnouncement(message) {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+}
