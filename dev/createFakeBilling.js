@@ -18,15 +18,19 @@ export function createFakeBilling({ store, sessionManager }) {
     listPlans: async () => PLANS,
     listPurchases: async () => purchases,
     refreshPurchases: async () => {},
+    finishRenewals: async () => {},
     openManagement: async () => {},
 
-    async requestPurchase(plan) {
+    async requestPurchase(plan, workspaceId) {
       if (purchaseOutcome !== 'approved')
         throw new PurchaseError(
           `purchase_${purchaseOutcome}`,
           `Purchase of plan ${plan} is ${purchaseOutcome}`,
         );
-      purchases.unshift({ purchaseToken: `fake-${plan}-${createId()}`, isFinished: false });
+      purchases.unshift({
+        purchaseToken: `fake-${plan}-${createId()}@${workspaceId}`,
+        isFinished: false,
+      });
       return purchases[0];
     },
 

@@ -23,7 +23,7 @@ function rejectUnknownRoute(request) {
  * @param {object} services The result of `createServices`, plus the adapters of the entry point.
  * @param {{getNow: () => string}} services.clock
  * @param {{notify: (memberId: string, payload: object, transaction: object) => Promise<void>}} services.pushGateway
- * @param {{verifyPurchase: (receipt: object) => Promise<object|null>}} services.purchaseVerifier
+ * @param {object} services.purchaseVerifier See `createPurchaseVerifier`.
  */
 export function createApp(services) {
   return express()

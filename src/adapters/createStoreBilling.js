@@ -45,16 +45,23 @@ async function listPlans() {
   return plans;
 }
 
-async function buildPurchaseRequest(sku) {
+/** The store reports `workspaceId` to the server, which accepts the purchase for no other workspace. */
+async function buildPurchaseRequest(sku, workspaceId) {
   const [product] = await Iap.fetchProducts({ skus: [sku], type: 'subs' });
   const offer = findBasePlanOffer(product);
   const subscriptionOffers = offer ? [{ sku, offerToken: offer.offerTokenAndroid }] : [];
-  return { type: 'subs', request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } } };
+  return {
+    type: 'subs',
+    request: {
+      apple: { sku, appAccountToken: workspaceId },
+      google: { skus: [sku], subscriptionOffers, obfuscatedAccountId: workspaceId },
+    },
+  };
 }
 
 /** The outcome arrives as an event. iOS emits none for a transaction that it has already delivered, and only returns it. */
-async function showPurchaseSheet(sku) {
-  const request = await buildPurchaseRequest(sku);
+async function showPurchaseSheet(sku, workspaceId) {
+  const request = await buildPurchaseRequest(sku, workspaceId);
   const subscriptions = [];
   try {
     return await new Promise((resolve, reject) => {
@@ -70,9 +77,9 @@ async function showPurchaseSheet(sku) {
   }
 }
 
-async function requestPurchase(plan) {
+async function requestPurchase(plan, workspaceId) {
   const sku = SUBSCRIPTION_PRODUCT_IDS[plan];
-  const purchase = await callStore(() => showPurchaseSheet(sku), 'purchase_refused');
+  const purchase = await callStore(() => showPurchaseSheet(sku, workspaceId), 'purchase_refused');
   if (purchase.purchaseState === 'pending')
     throw new PurchaseError('purchase_pending', `The payment for product ${sku} is pending`);
   return purchase;
@@ -89,6 +96,25 @@ async function listPurchases() {
     .sort((a, b) => b.transactionDate - a.transactionDate);
 }
 
+function finishPurchase(purchase) {
+  return Iap.finishTransaction({ purchase, isConsumable: false });
+}
+
+/**
+ * iOS delivers each automatic renewal until the app finishes it. The server reads renewals from the
+ * App Store itself, so they are not submitted.
+ */
+async function finishRenewals() {
+  if (Platform.OS !== 'ios') return;
+  await callStore(async () => {
+    const transactions = await Iap.getPendingTransactionsIOS();
+    const renewals = transactions.filter(
+      ({ transactionReasonIOS }) => transactionReasonIOS === 'RENEWAL',
+    );
+    for (const renewal of renewals) await finishPurchase(renewal);
+  });
+}
+
 async function openManagement() {
   const [purchase] = await listPurchases();
   await Iap.deepLinkToSubscriptions({
@@ -101,11 +127,11 @@ async function openManagement() {
 export const storefront = {
   platform: Platform.OS,
   requestPurchase,
+  finishRenewals,
   listPlans: () => callStore(listPlans),
   listPurchases: () => callStore(listPurchases),
   refreshPurchases: () => callStore(Iap.restorePurchases),
-  finishPurchase: (purchase) =>
-    callStore(() => Iap.finishTransaction({ purchase, isConsumable: false })),
+  finishPurchase: (purchase) => callStore(() => finishPurchase(purchase)),
   openManagement: () => callStore(openManagement),
 };
 

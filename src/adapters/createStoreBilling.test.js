@@ -1,4 +1,5 @@
 import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
 import { storefront } from './createStoreBilling';
 
 jest.mock('expo-iap', () => ({
@@ -7,9 +8,13 @@ jest.mock('expo-iap', () => ({
   fetchProducts: jest.fn(),
   requestPurchase: jest.fn(),
   getAvailablePurchases: jest.fn(),
+  getPendingTransactionsIOS: jest.fn(),
+  finishTransaction: jest.fn(),
   purchaseUpdatedListener: jest.fn(),
   purchaseErrorListener: jest.fn(),
 }));
+
+const WORKSPACE_ID = '6f1c2a7e-3b4d-4e5f-8a9b-0c1d2e3f4a5b';
 
 const PURCHASE = {
   productId: 'keyturn_monthly',
@@ -78,18 +83,19 @@ describe('listPlans', () => {
 });
 
 describe('requestPurchase', () => {
-  it('requests the offer whose price was listed', async () => {
+  it('requests the offer whose price was listed, for the workspace', async () => {
     respondWithEvent(Iap.purchaseUpdatedListener, PURCHASE);
 
-    await storefront.requestPurchase('monthly');
+    await storefront.requestPurchase('monthly', WORKSPACE_ID);
 
     expect(Iap.requestPurchase).toHaveBeenCalledWith({
       type: 'subs',
       request: {
-        apple: { sku: 'keyturn_monthly' },
+        apple: { sku: 'keyturn_monthly', appAccountToken: WORKSPACE_ID },
         google: {
           skus: ['keyturn_monthly'],
           subscriptionOffers: [{ sku: 'keyturn_monthly', offerToken: 'base' }],
+          obfuscatedAccountId: WORKSPACE_ID,
         },
       },
     });
@@ -98,13 +104,15 @@ describe('requestPurchase', () => {
   it('resolves to a purchase that is returned without an event', async () => {
     Iap.requestPurchase.mockResolvedValue(PURCHASE);
 
-    expect(await storefront.requestPurchase('monthly')).toMatchObject({ purchaseToken: 'token-1' });
+    expect(await storefront.requestPurchase('monthly', WORKSPACE_ID)).toMatchObject({
+      purchaseToken: 'token-1',
+    });
   });
 
   it('removes both listeners afterwards', async () => {
     respondWithEvent(Iap.purchaseUpdatedListener, PURCHASE);
 
-    await storefront.requestPurchase('monthly');
+    await storefront.requestPurchase('monthly', WORKSPACE_ID);
 
     expect(removeListener).toHaveBeenCalledTimes(2);
   });
@@ -112,7 +120,7 @@ describe('requestPurchase', () => {
   it('rejects a purchase whose payment is pending', async () => {
     respondWithEvent(Iap.purchaseUpdatedListener, { ...PURCHASE, purchaseState: 'pending' });
 
-    await expect(storefront.requestPurchase('monthly')).rejects.toMatchObject({
+    await expect(storefront.requestPurchase('monthly', WORKSPACE_ID)).rejects.toMatchObject({
       code: 'purchase_pending',
     });
   });
@@ -126,7 +134,9 @@ describe('requestPurchase', () => {
   ])('converts store error %s to %s', async (storeCode, code) => {
     respondWithEvent(Iap.purchaseErrorListener, { code: storeCode });
 
-    await expect(storefront.requestPurchase('monthly')).rejects.toMatchObject({ code });
+    await expect(storefront.requestPurchase('monthly', WORKSPACE_ID)).rejects.toMatchObject({
+      code,
+    });
   });
 });
 
@@ -139,5 +149,19 @@ describe('listPurchases', () => {
     ]);
 
     expect(await storefront.listPurchases()).toMatchObject([{ purchaseToken: 'token-1' }]);
+  });
+});
+
+describe('finishRenewals', () => {
+  it('finishes only automatic renewals, and only on iOS', async () => {
+    Iap.getPendingTransactionsIOS.mockResolvedValue([
+      { ...PURCHASE, id: 'first', transactionReasonIOS: 'PURCHASE' },
+      { ...PURCHASE, id: 'renewal', transactionReasonIOS: 'RENEWAL' },
+    ]);
+
+    await storefront.finishRenewals();
+
+    const finishedIds = Iap.finishTransaction.mock.calls.map(([{ purchase }]) => purchase.id);
+    expect(finishedIds).toEqual({ ios: ['renewal'], android: [] }[Platform.OS]);
   });
 });

@@ -7,6 +7,7 @@ import { fetchGooglePlayPurchase } from './fetchGooglePlayPurchase.js';
  * @typedef {object} StorePurchase
  * @property {string} storeId Stays the same across renewals.
  * @property {string} [replacedStoreId] The purchase that this one continues after a change of plan.
+ * @property {string} [workspaceId] What the app gave the store as the account id of the purchase.
  * @property {string} productId
  * @property {boolean} isTest Whether it was made in a sandbox, without payment.
  * @property {string|null} expiresAt `null` when it grants no access, for example after a refund.
@@ -24,6 +25,10 @@ export function createPurchaseVerifier(config, logger) {
   }
 
   return {
+    /** Returns the platforms whose store credentials are configured. */
+    listPlatforms: () =>
+      Object.keys(storesByPlatform).filter((platform) => storesByPlatform[platform].settings),
+
     /**
      * Asks the store about a purchase. Throws `billing_unavailable` when it gets no answer.
      * @param {{platform: 'ios'|'android', purchaseToken: string}} receipt

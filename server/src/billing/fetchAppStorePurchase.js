@@ -56,9 +56,11 @@ export async function fetchAppStorePurchase(settings, purchaseToken) {
     .find(({ originalTransactionId }) => originalTransactionId === storeId);
   if (!subscription) return null;
 
+  const { productId, appAccountToken } = decodeJwt(subscription.signedTransactionInfo);
   return {
     storeId,
-    productId: decodeJwt(subscription.signedTransactionInfo).productId,
+    workspaceId: appAccountToken?.toLowerCase(),
+    productId,
     isTest: statuses.environment !== 'Production',
     expiresAt: getExpiresAt(subscription),
   };

@@ -46,6 +46,7 @@ export async function fetchGooglePlayPurchase(settings, purchaseToken) {
   return {
     storeId: purchaseToken,
     replacedStoreId: subscription.linkedPurchaseToken,
+    workspaceId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
     productId,
     isTest: Boolean(subscription.testPurchase),
     expiresAt: isEntitled ? new Date(expiryTime).toISOString() : null,

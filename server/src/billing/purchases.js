@@ -11,36 +11,50 @@ function createInUseError() {
   return new ApiError('purchase_in_use', 'The purchase belongs to another workspace');
 }
 
+/** Returns the id of the workspace that the store names, or else of the one that has the purchase stored. */
+async function findOwnerId(transaction, platform, { workspaceId, storeId, replacedStoreId }) {
+  if (workspaceId) return workspaceId;
+  const purchaseIds = [storeId, replacedStoreId]
+    .filter(Boolean)
+    .map((id) => getPurchaseId(platform, id));
+  const purchase = await transaction('purchases').whereIn('id', purchaseIds).first('workspaceId');
+  return purchase?.workspaceId;
+}
+
+async function bindPurchase(transaction, workspaceId, { platform, purchaseToken }, storePurchase) {
+  const { storeId, expiresAt } = storePurchase;
+  const ownerId = await findOwnerId(transaction, platform, storePurchase);
+  const row = {
+    id: getPurchaseId(platform, storeId),
+    workspaceId,
+    platform,
+    purchaseToken,
+    expiresAt,
+  };
+  if (ownerId === workspaceId) {
+    await transaction('purchases').insert(row).onConflict('id').merge();
+    return;
+  }
+  if (ownerId) throw createInUseError();
+
+  // The purchase was made outside the app. Only its buyer has a Google Play token, but an App
+  // Store transaction id can be guessed.
+  if (platform === 'ios') {
+    throw new ApiError('purchase_invalid', 'The App Store transaction has no appAccountToken');
+  }
+  const insertedRows = await transaction('purchases').insert(row, 'id').onConflict('id').ignore();
+  if (insertedRows.length === 0) throw createInUseError();
+}
+
 /** Binds a verified purchase to the workspace, and makes that active at least until the purchase expires. */
-export function savePurchase(database, workspaceId, { platform, purchaseToken }, storePurchase) {
-  const { storeId, replacedStoreId, expiresAt } = storePurchase;
+export function savePurchase(database, workspaceId, receipt, storePurchase) {
   return writeWorkspace(database, workspaceId, async (transaction, version) => {
-    if (replacedStoreId) {
-      const replacedPurchase = await transaction('purchases')
-        .where({ id: getPurchaseId(platform, replacedStoreId) })
-        .first();
-      if (replacedPurchase && replacedPurchase.workspaceId !== workspaceId)
-        throw createInUseError();
-    }
-
-    const [purchase] = await transaction('purchases')
-      .insert({
-        id: getPurchaseId(platform, storeId),
-        workspaceId,
-        platform,
-        purchaseToken,
-        expiresAt,
-      })
-      .onConflict('id')
-      .merge(['purchaseToken', 'expiresAt'])
-      .returning('workspaceId');
-    if (purchase.workspaceId !== workspaceId) throw createInUseError();
-
+    await bindPurchase(transaction, workspaceId, receipt, storePurchase);
     await transaction('workspaces')
       .where({ id: workspaceId })
       .update({
         subscriptionState: 'active',
-        paidUntil: transaction.raw('greatest(paid_until, ?)', [expiresAt]),
+        paidUntil: transaction.raw('greatest(paid_until, ?)', [storePurchase.expiresAt]),
         version,
       });
   });

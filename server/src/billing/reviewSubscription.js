@@ -28,6 +28,7 @@ async function recheckPurchase({ database, clock, purchaseVerifier }, purchase) 
     await savePurchase(database, purchase.workspaceId, purchase, storePurchase);
     return true;
   } catch (error) {
+    if (error.code === 'purchase_in_use') return false;
     if (error.code !== 'billing_unavailable') throw error;
     return now < addMilliseconds(purchase.expiresAt, STORE_OUTAGE_GRACE_MS);
   }

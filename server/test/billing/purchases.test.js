@@ -7,6 +7,8 @@ import { submitReceipt, useBillingServer } from './useBillingServer.js';
 const FUTURE = '2099-01-01T00:00:00Z';
 const PAST = '2020-01-01T00:00:00Z';
 const INVALID = '422 purchase_invalid';
+const IN_USE = '409 purchase_in_use';
+const OUTSIDE_APP_FIELDS = { expiresAt: FUTURE, externalAccountIdentifiers: undefined };
 
 const store = await startStoreMock();
 afterEach(() => {
@@ -33,9 +35,10 @@ describe('POST /billing/purchases', () => {
     ['in billing retry', INVALID, { status: 3, expiresAt: PAST }],
     ['revoked', INVALID, { status: 5 }],
     ['for another product', INVALID, { productId: 'other_product' }],
+    ['from outside the app', INVALID, { appAccountToken: undefined }],
     ['from the sandbox', INVALID, { environment: 'Sandbox' }],
   ])('responds to an App Store purchase that is %s with %s', async (_state, expected, fields) => {
-    const { receipt } = await store.addAppStorePurchase({ expiresAt: FUTURE, ...fields });
+    const { receipt } = await store.addAppStorePurchase(manager, { expiresAt: FUTURE, ...fields });
 
     expect(getOutcome(await submitReceipt(manager, receipt))).toBe(expected);
   });
@@ -54,7 +57,7 @@ describe('POST /billing/purchases', () => {
     ['for another product', INVALID, { productId: 'other_product' }],
     ['a test', INVALID, { testPurchase: {} }],
   ])('responds to a Google Play purchase that is %s with %s', async (_state, expected, fields) => {
-    const { receipt } = store.addGooglePlayPurchase({ expiresAt: FUTURE, ...fields });
+    const { receipt } = store.addGooglePlayPurchase(manager, { expiresAt: FUTURE, ...fields });
 
     expect(getOutcome(await submitReceipt(manager, receipt))).toBe(expected);
   });
@@ -77,7 +80,7 @@ describe('POST /billing/purchases', () => {
   });
 
   it('ignores the expiry that the phone claims', async () => {
-    const { subscription } = await store.addAppStorePurchase({ expiresAt: PAST });
+    const { subscription } = await store.addAppStorePurchase(manager, { expiresAt: PAST });
     const purchaseToken = await signJws({ ...subscription, expiresDate: Date.parse(FUTURE) });
 
     expect(getOutcome(await submitReceipt(manager, { platform: 'ios', purchaseToken }))).toBe(
@@ -89,7 +92,7 @@ describe('POST /billing/purchases', () => {
     await setSubscriptionState(server, manager, 'lapsed');
     const { cursor } = await manager.pullChanges();
 
-    const { receipt } = store.addGooglePlayPurchase({ expiresAt: FUTURE });
+    const { receipt } = store.addGooglePlayPurchase(manager, { expiresAt: FUTURE });
     await submitReceipt(manager, receipt).expect(200, { subscriptionState: 'active' });
 
     const { changes } = await manager.pullChanges(cursor);
@@ -97,37 +100,77 @@ describe('POST /billing/purchases', () => {
   });
 
   it('restores a purchase in its own workspace', async () => {
-    const { receipt } = await store.addAppStorePurchase({ expiresAt: FUTURE });
+    const { receipt } = await store.addAppStorePurchase(manager, { expiresAt: FUTURE });
     await submitReceipt(manager, receipt).expect(200);
 
     expect(getOutcome(await submitReceipt(manager, receipt))).toBe('200');
   });
 
-  it('leaves the state unchanged for a purchase of another workspace', async () => {
-    const { receipt } = await store.addAppStorePurchase({ expiresAt: FUTURE });
-    await submitReceipt(await createWorkspace(server), receipt).expect(200);
+  it.each([
+    ['App Store', store.addAppStorePurchase],
+    ['Google Play', store.addGooglePlayPurchase],
+  ])(
+    "stays on trial after submitting another workspace's %s purchase first",
+    async (_store, addPurchase) => {
+      const { receipt } = await addPurchase(await createWorkspace(server), { expiresAt: FUTURE });
 
-    const response = await submitReceipt(manager, receipt);
+      const response = await submitReceipt(manager, receipt);
 
-    const { changes } = await manager.pullChanges();
-    expect(getOutcome(response)).toBe('409 purchase_in_use');
-    expect(changes.workspaces).toMatchObject([{ subscriptionState: 'trial' }]);
+      const { changes } = await manager.pullChanges();
+      expect(getOutcome(response)).toBe(IN_USE);
+      expect(changes.workspaces).toMatchObject([{ subscriptionState: 'trial' }]);
+    },
+  );
+
+  it('ignores the appAccountToken that the phone claims', async () => {
+    const buyer = await createWorkspace(server);
+    const { subscription } = await store.addAppStorePurchase(buyer, { expiresAt: FUTURE });
+    const purchaseToken = await signJws({
+      ...subscription,
+      appAccountToken: manager.member.workspaceId,
+    });
+
+    const response = await submitReceipt(manager, { platform: 'ios', purchaseToken });
+
+    expect(getOutcome(response)).toBe(IN_USE);
+  });
+
+  it('moves an App Store subscription that is bought again for another workspace', async () => {
+    const firstBuyer = await createWorkspace(server);
+    const { subscription, receipt } = await store.addAppStorePurchase(firstBuyer, {
+      expiresAt: FUTURE,
+    });
+    await submitReceipt(firstBuyer, receipt).expect(200);
+
+    subscription.appAccountToken = manager.member.workspaceId;
+
+    expect(getOutcome(await submitReceipt(manager, receipt))).toBe('200');
+  });
+
+  it('binds a Google Play purchase from outside the app to one of two workspaces', async () => {
+    const { receipt } = store.addGooglePlayPurchase(manager, OUTSIDE_APP_FIELDS);
+    const clients = [manager, await createWorkspace(server)];
+
+    const responses = await Promise.all(clients.map((client) => submitReceipt(client, receipt)));
+
+    expect(responses.map(getOutcome).sort()).toEqual(['200', IN_USE]);
   });
 
   it("rejects a change of plan that continues another workspace's purchase", async () => {
-    const { receipt } = store.addGooglePlayPurchase({ expiresAt: FUTURE });
-    await submitReceipt(await createWorkspace(server), receipt).expect(200);
+    const buyer = await createWorkspace(server);
+    const { receipt } = store.addGooglePlayPurchase(buyer, { expiresAt: FUTURE });
+    await submitReceipt(buyer, receipt).expect(200);
 
-    const upgrade = store.addGooglePlayPurchase({
-      expiresAt: FUTURE,
+    const upgrade = store.addGooglePlayPurchase(buyer, {
+      ...OUTSIDE_APP_FIELDS,
       linkedPurchaseToken: receipt.purchaseToken,
     });
 
-    expect(getOutcome(await submitReceipt(manager, upgrade.receipt))).toBe('409 purchase_in_use');
+    expect(getOutcome(await submitReceipt(manager, upgrade.receipt))).toBe(IN_USE);
   });
 
   it('responds 503 while the store fails', async () => {
-    const { receipt } = await store.addAppStorePurchase({ expiresAt: FUTURE });
+    const { receipt } = await store.addAppStorePurchase(manager, { expiresAt: FUTURE });
     store.availability.isDown = true;
 
     expect(getOutcome(await submitReceipt(manager, receipt))).toBe('503 billing_unavailable');
@@ -150,11 +193,28 @@ describe.each([
   const server = useBillingServer(environment);
 
   it(`responds to a sandbox purchase with ${expected}`, async () => {
-    const { receipt } = await store.addAppStorePurchase({
+    const manager = await createWorkspace(server);
+    const { receipt } = await store.addAppStorePurchase(manager, {
       expiresAt: FUTURE,
       environment: 'Sandbox',
     });
 
-    expect(getOutcome(await submitReceipt(await createWorkspace(server), receipt))).toBe(expected);
+    expect(getOutcome(await submitReceipt(manager, receipt))).toBe(expected);
+  });
+});
+
+describe('GET /billing/platforms', () => {
+  const server = useBillingServer(
+    Object.fromEntries(
+      Object.entries(store.environment).filter(([name]) => name.startsWith('APP_STORE_')),
+    ),
+  );
+
+  it('omits a platform without store credentials', async () => {
+    const manager = await createWorkspace(server);
+
+    const { body } = await manager.request.get('/billing/platforms');
+
+    expect(body).toEqual({ platforms: ['ios'] });
   });
 });

@@ -98,8 +98,9 @@ function createStoreApp(subscriptionsById, availability) {
 }
 
 /**
- * Starts both stores' APIs on the loopback interface. Each `add` function returns the `receipt` that
- * the phone would send, and the store's `subscription` record, which a test can change.
+ * Starts both stores' APIs on the loopback interface. Each `add` function records a purchase for the
+ * workspace of the API client `buyer`. It returns the `receipt` that the phone would send, and the
+ * store's `subscription` record, which a test can change.
  */
 export async function startStoreMock() {
   const subscriptionsById = new Map();
@@ -108,10 +109,11 @@ export async function startStoreMock() {
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
 
-  async function addAppStorePurchase({ expiresAt, ...fields }) {
+  async function addAppStorePurchase(buyer, { expiresAt, ...fields }) {
     const subscription = {
       originalTransactionId: String(randomInt(2 ** 47)),
       bundleId: APPLICATION_ID,
+      appAccountToken: buyer.member.workspaceId,
       productId: 'keyturn_monthly',
       environment: 'Production',
       status: 1,
@@ -125,12 +127,13 @@ export async function startStoreMock() {
     };
   }
 
-  function addGooglePlayPurchase({ expiresAt, productId = 'keyturn_yearly', ...fields }) {
+  function addGooglePlayPurchase(buyer, { expiresAt, productId = 'keyturn_yearly', ...fields }) {
     const purchaseToken = `play.${randomUUID()}`;
     const subscription = {
       kind: 'androidpublisher#subscriptionPurchaseV2',
       subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
       acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+      externalAccountIdentifiers: { obfuscatedExternalAccountId: buyer.member.workspaceId },
       lineItems: [{ productId, expiryTime: expiresAt }],
       ...fields,
     };

@@ -80,7 +80,7 @@ describe('a lapsed workspace', () => {
     await setSubscriptionState(server, manager, 'lapsed');
     await manager.request.post('/sync').send({ sentAt, mutations }).expect(402);
 
-    const { receipt } = store.addGooglePlayPurchase({ expiresAt: '2028-03-01T09:00:00Z' });
+    const { receipt } = store.addGooglePlayPurchase(manager, { expiresAt: '2028-03-01T09:00:00Z' });
     await submitReceipt(manager, receipt).expect(200);
 
     expect(await manager.pushMutations(mutations)).toMatchObject([{ status: 'applied' }]);
@@ -92,7 +92,9 @@ describe('a purchase that expires on May 1', () => {
   let subscription;
 
   beforeEach(async () => {
-    const purchase = await store.addAppStorePurchase({ expiresAt: '2027-05-01T09:00:00Z' });
+    const purchase = await store.addAppStorePurchase(manager, {
+      expiresAt: '2027-05-01T09:00:00Z',
+    });
     subscription = purchase.subscription;
     await submitReceipt(manager, purchase.receipt).expect(200);
   });
@@ -146,8 +148,22 @@ describe('a purchase that expires on May 1', () => {
     expect(await readStoredState()).toBe('active');
   });
 
+  it.each([
+    ['no workspace', 'active', undefined],
+    ['another workspace', 'lapsed', randomUUID()],
+  ])(
+    'after a renewal that names %s leaves the workspace %s',
+    async (_owner, expected, appAccountToken) => {
+      Object.assign(subscription, RENEWAL, { appAccountToken });
+
+      await setDate('2027-05-10');
+
+      expect(await pullState()).toBe(expected);
+    },
+  );
+
   it('does not end a longer purchase of the same workspace', async () => {
-    const { receipt } = store.addGooglePlayPurchase({ expiresAt: '2028-03-01T09:00:00Z' });
+    const { receipt } = store.addGooglePlayPurchase(manager, { expiresAt: '2028-03-01T09:00:00Z' });
     await submitReceipt(manager, receipt).expect(200);
     subscription.status = 2;
 

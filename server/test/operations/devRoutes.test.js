@@ -29,8 +29,9 @@ describe('the development server', () => {
   it.each([
     ['fake-1', '200'],
     ['other-1', '422 purchase_invalid'],
-  ])('responds to the purchase token %s with %s', async (purchaseToken, expected) => {
-    const { request } = await createWorkspace(server);
+  ])('responds to a purchase token with prefix %s with %s', async (prefix, expected) => {
+    const { request, member } = await createWorkspace(server);
+    const purchaseToken = `${prefix}@${member.workspaceId}`;
 
     const response = await request
       .post('/billing/purchases')

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { updateAccount } from '../../services/api/accountApi';
 import { selectNow } from '../../store/slices/clockSlice';
@@ -22,13 +23,16 @@ export function useLocaleUpload() {
   }, [isOffline, locale, sessionManager]);
 }
 
-/** Retries an unconfirmed purchase on each clock tick, since Google Play refunds one that is never finished. */
+/** Finishes a PM's unconfirmed purchase and renewals on each clock tick. Google Play refunds an unfinished purchase. */
 export function usePurchaseRetry() {
   const { billing } = useServices();
   const isOffline = useSelector(selectIsOffline);
   const now = useSelector(selectNow);
+  const canManage = usePermission('manageSubscription');
 
   useEffect(() => {
-    if (!isOffline) billing.resumePurchase().catch(() => {});
-  }, [billing, isOffline, now]);
+    if (!canManage || isOffline) return;
+    billing.resumePurchase().catch(() => {});
+    billing.finishRenewals().catch(() => {});
+  }, [billing, canManage, isOffline, now]);
 }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { selectWorkspaceName } from '../../store/slices/sessionSlice';
 import { selectWorkspace } from '../../store/slices/workspaceSelectors';
 import { FirstSyncState, Screen, ScreenHeader, ScrollContent } from '../common';
+import { LegalLinks } from './LegalLinks';
 import { SubscriptionCard } from './SubscriptionCard';
 import { useSubscriptionStatus } from './useSubscriptionStatus';
 
@@ -22,6 +23,7 @@ export function SubscriptionFrame({ actions, children }) {
           <>
             <SubscriptionCard state={status.state} trialDaysLeft={status.trialDaysLeft} />
             {children}
+            <LegalLinks />
           </>
         ) : (
           <FirstSyncState />

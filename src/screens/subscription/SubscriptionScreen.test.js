@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Linking } from 'react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { stubRouteError } from '../../../dev/testing/stubRoutes';
 
+const PLATFORMS_ROUTE = 'GET /billing/platforms';
 const PURCHASE_ROUTE = 'POST /billing/purchases';
 
 let team, server;
@@ -24,6 +26,7 @@ function acceptPurchases() {
 beforeEach(() => {
   team = createTeam();
   ({ server } = team);
+  server.handleRoute(PLATFORMS_ROUTE, () => ({ platforms: ['ios', 'android'] }));
   acceptPurchases();
 });
 
@@ -64,7 +67,10 @@ describe('purchase', () => {
 
     await screen.findByText("You're all set");
     expect(billing.purchases).toEqual([
-      { purchaseToken: expect.stringMatching(/^fake-yearly-/), isFinished: true },
+      {
+        purchaseToken: expect.stringMatching(`^fake-yearly-.+@${team.manager.workspaceId}$`),
+        isFinished: true,
+      },
     ]);
   });
 
@@ -98,13 +104,23 @@ describe('purchase', () => {
     expect(billing.purchases).toEqual([]);
   });
 
+  it('charges nothing when the server has no credentials for the store', async () => {
+    server.handleRoute(PLATFORMS_ROUTE, () => ({ platforms: [] }));
+    const { billing } = await renderSubscription();
+
+    await pressControl('Subscribe');
+
+    await screen.findByText(/You haven't been charged/);
+    expect(billing.purchases).toEqual([]);
+  });
+
   it('does not finish a transaction that the server rejects', async () => {
     stubRouteError(server, PURCHASE_ROUTE, { status: 409, code: 'purchase_in_use' });
     const { billing } = await renderSubscription();
 
     await pressControl('Subscribe');
 
-    await screen.findByText('This purchase already pays for another workspace.');
+    await screen.findByText('This purchase was made for another workspace.');
     expect(billing.purchases).toMatchObject([{ isFinished: false }]);
   });
 
@@ -143,5 +159,30 @@ describe('restore', () => {
     expect(
       await screen.findByText('This store account has no active Keyturn plan.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['Terms of use', 'EXPO_PUBLIC_TERMS_URL'],
+  ['Privacy policy', 'EXPO_PUBLIC_PRIVACY_URL'],
+])('link %s', (label, variableName) => {
+  afterEach(() => {
+    delete process.env[variableName];
+  });
+
+  it(`opens the address in ${variableName}`, async () => {
+    process.env[variableName] = 'https://keyturn.example/legal';
+    const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValueOnce(true);
+    await renderSubscription();
+
+    await pressControl(label);
+
+    expect(openUrl).toHaveBeenCalledWith('https://keyturn.example/legal');
+  });
+
+  it(`is absent without ${variableName}`, async () => {
+    await renderSubscription();
+
+    expect(screen.queryByText(label)).toBeNull();
   });
 });

@@ -3,17 +3,18 @@ import { selectSubscriptionState } from '../../store/slices/subscriptionSelector
 import { selectIsOffline } from '../../store/slices/syncSlice';
 import { selectMember } from '../../store/slices/workspaceSelectors';
 import { createUnreachableError } from '../api/ApiError';
-import { submitPurchase } from '../api/billingApi';
+import { listBillingPlatforms, submitPurchase } from '../api/billingApi';
 import { PurchaseError } from './PurchaseError';
 
 /**
  * @typedef {object} Storefront The phone's app store. Its methods reject with `PurchaseError`.
  * @property {'ios'|'android'} platform
  * @property {() => Promise<{plan: 'monthly'|'yearly', displayPrice: string}[]>} listPlans
- * @property {(plan: 'monthly'|'yearly') => Promise<{purchaseToken: string}>} requestPurchase
+ * @property {(plan: 'monthly'|'yearly', workspaceId: string) => Promise<{purchaseToken: string}>} requestPurchase
  * @property {() => Promise<void>} refreshPurchases Can ask the user to sign in to the store.
  * @property {() => Promise<{purchaseToken: string}[]>} listPurchases The active subscriptions.
  * @property {(purchase: object) => Promise<void>} finishPurchase
+ * @property {() => Promise<void>} finishRenewals
  * @property {() => Promise<void>} openManagement
  */
 
@@ -27,9 +28,13 @@ const REJECTION_CODES = ['purchase_invalid', 'purchase_in_use'];
  * @param {{store: object, sessionManager: object}} dependencies
  */
 export function createBilling(storefront, { store, sessionManager }) {
+  function getWorkspaceId() {
+    return selectMember(store.getState()).workspaceId;
+  }
+
   /** The key exists from the start of a purchase for the open workspace until its outcome is final. */
   function getPendingKey() {
-    return `pendingPurchase.${selectMember(store.getState()).workspaceId}`;
+    return `pendingPurchase.${getWorkspaceId()}`;
   }
 
   async function getStatus() {
@@ -58,7 +63,7 @@ export function createBilling(storefront, { store, sessionManager }) {
     const wasPending = Boolean(await AsyncStorage.getItem(pendingKey));
     await AsyncStorage.setItem(pendingKey, plan);
     try {
-      return await storefront.requestPurchase(plan);
+      return await storefront.requestPurchase(plan, getWorkspaceId());
     } catch (error) {
       if (!wasPending && error.code !== 'purchase_pending')
         await AsyncStorage.removeItem(pendingKey);
@@ -66,11 +71,22 @@ export function createBilling(storefront, { store, sessionManager }) {
     }
   }
 
-  async function purchase(plan) {
-    // Nobody is charged while the server is unreachable, or after another PM has paid.
-    if ((await getStatus()) === 'active') return 'active';
+  async function assertServerCanVerify() {
+    const { platform } = storefront;
     if (selectIsOffline(store.getState()))
       throw createUnreachableError('The sync before the purchase failed');
+    const platforms = await listBillingPlatforms(sessionManager.sendRequest);
+    if (!platforms.includes(platform))
+      throw new PurchaseError(
+        'purchase_unsupported',
+        `The server has no store credentials for platform ${platform}`,
+      );
+  }
+
+  async function purchase(plan) {
+    // Nobody is charged after another PM has paid, or while the server cannot verify a purchase.
+    if ((await getStatus()) === 'active') return 'active';
+    await assertServerCanVerify();
 
     const pendingKey = getPendingKey();
     const storePurchase = await requestPurchase(plan, pendingKey);
@@ -106,6 +122,7 @@ export function createBilling(storefront, { store, sessionManager }) {
     purchase,
     restore,
     resumePurchase,
+    finishRenewals: storefront.finishRenewals,
     listPlans: storefront.listPlans,
     openManagement: storefront.openManagement,
   };
