@@ -1,6 +1,6 @@
 import { redeemCode } from '../auth/codes.js';
 import { replacePassword, runWithPassword } from '../auth/credentials.js';
-import { listMemberships } from '../auth/sessions.js';
+import { listMemberships, lockSession } from '../auth/sessions.js';
 import { markEmailVerified } from '../auth/users.js';
 import { ApiError } from '../http/ApiError.js';
 import { renameUser } from './renameUser.js';
@@ -41,8 +41,13 @@ function createWrongPasswordError() {
 }
 
 export async function changePassword(services, auth, { currentPassword = '', password }) {
+  async function savePassword(transaction) {
+    // A sign-in by code may have removed the password and revoked this session since it was authenticated.
+    await lockSession(transaction, { sessionId: auth.sessionId }, services.clock.getNow());
+    await replacePassword(transaction, auth, password);
+  }
+
   const { email, hasPassword } = await getAccount(services.database, auth.userId);
-  const savePassword = (transaction) => replacePassword(transaction, auth, password);
   if (!hasPassword) return services.database.transaction(savePassword);
   const credentials = { email, password: currentPassword, createError: createWrongPasswordError };
   return runWithPassword(services, credentials, savePassword);

@@ -51,7 +51,8 @@ export const sendCodeJob = {
 
 /** Does the same work for every address, so the response does not reveal whether an account exists. */
 export async function requestCode({ rateLimiter, jobQueue }, { email, locale }) {
-  await rateLimiter.countAttempt('codesByEmail', email);
+  await rateLimiter.countAttempt('hourlyCodesByEmail', email);
+  await rateLimiter.countAttempt('dailyCodesByEmail', email);
   await jobQueue.enqueueJob(sendCodeJob.name, { email, locale });
 }
 

@@ -4,6 +4,7 @@ import { ApiError } from './ApiError.js';
 
 const QUARTER_HOUR_SECONDS = 15 * 60;
 const HOUR_SECONDS = 60 * 60;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 /** Counts in PostgreSQL, so the limits hold across API processes. Keys are stored as hashes. */
 export function createRateLimiter(database, config) {
@@ -23,7 +24,9 @@ export function createRateLimiter(database, config) {
   const limiters = {
     requestsByIp: createLimiter('ip', config.requestLimitPerIp, QUARTER_HOUR_SECONDS),
     passwordAttemptsByEmail: createLimiter('password', 10, QUARTER_HOUR_SECONDS),
-    codesByEmail: createLimiter('code', 10, HOUR_SECONDS),
+    hourlyCodesByEmail: createLimiter('code', 10, HOUR_SECONDS),
+    // Each new code allows 5 more guesses, so this bounds the guesses at one address to 100 a day.
+    dailyCodesByEmail: createLimiter('daily-code', 20, DAY_SECONDS),
     invitesByUser: createLimiter('invite', 100, HOUR_SECONDS),
   };
 

@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { changePassword } from '../../src/account/account.js';
+import { authenticateRequest } from '../../src/auth/authenticateRequest.js';
 import {
   getOutcome,
   joinWorkspace,
+  postAnonymously,
   receiveCode,
   refreshTokens,
   signIn,
@@ -74,14 +77,14 @@ describe('POST /account/email/verify', () => {
 });
 
 describe('POST /account/password', () => {
-  function changePassword(client, currentPassword) {
+  function postPassword(client, currentPassword) {
     return client.request
       .post('/account/password')
       .send({ currentPassword, password: 'a new password' });
   }
 
   it('replaces the password', async () => {
-    await changePassword(manager, TEST_PASSWORD).expect(204);
+    await postPassword(manager, TEST_PASSWORD).expect(204);
 
     expect(getOutcome(await signIn(server, email, 'a new password'))).toBe('200');
     expect(getOutcome(await signIn(server, email))).toBe('401 invalid_credentials');
@@ -90,7 +93,7 @@ describe('POST /account/password', () => {
   it('revokes every session except its own', async () => {
     const { body: otherSession } = await signIn(server, email);
 
-    await changePassword(manager, TEST_PASSWORD).expect(204);
+    await postPassword(manager, TEST_PASSWORD).expect(204);
 
     expect(getOutcome(await refreshTokens(server, otherSession))).toBe('401 invalid_token');
     expect(getOutcome(await refreshTokens(server, manager.session))).toBe('200');
@@ -99,7 +102,7 @@ describe('POST /account/password', () => {
   it.each(['wrong password', undefined])(
     'rejects %s as the current password',
     async (currentPassword) => {
-      const { body } = await changePassword(manager, currentPassword);
+      const { body } = await postPassword(manager, currentPassword);
 
       expect(body.error).toMatchObject({
         code: 'wrong_password',
@@ -108,12 +111,23 @@ describe('POST /account/password', () => {
     },
   );
 
+  it('rejects a running request whose session a sign-in by code has just revoked', async () => {
+    const headers = { authorization: `Bearer ${manager.session.accessToken}` };
+    const auth = await authenticateRequest({ headers }, server.services);
+    const code = await receiveCode(server, email);
+    await postAnonymously(server, '/auth/code/verify', { email, code }).expect(200);
+
+    const result = changePassword(server.services, auth, { password: 'a new password' });
+
+    await expect(result).rejects.toMatchObject({ code: 'invalid_token' });
+  });
+
   it('sets the first password of an account that has none', async () => {
     const newEmail = createEmail();
     const code = await receiveCode(server, newEmail);
     const client = await createWorkspace(server, { email: newEmail, code, password: undefined });
 
-    await changePassword(client).expect(204);
+    await postPassword(client).expect(204);
 
     expect(getOutcome(await signIn(server, newEmail, 'a new password'))).toBe('200');
   });

@@ -45,6 +45,17 @@ describe('the default rate limiter', () => {
     expect(getOutcome(await requestCode())).toBe('429 rate_limited');
   });
 
+  it('sends 20 codes a day to one address', async () => {
+    const email = createEmail();
+    const requestCode = () => postAnonymously(server, '/auth/code/request', { email });
+    await repeatRequest(20, async () => {
+      await requestCode().expect(204);
+      await server.services.rateLimiter.resetAttempts('hourlyCodesByEmail', email);
+    });
+
+    expect(getOutcome(await requestCode())).toBe('429 rate_limited');
+  });
+
   it('sends 100 invites an hour for one user', async () => {
     const manager = await createWorkspace(server);
     const createInvite = () =>

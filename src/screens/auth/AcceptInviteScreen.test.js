@@ -120,7 +120,7 @@ describe('AcceptInviteScreen', () => {
   it.each([
     ['invite_expired', 410, 'This invite has expired'],
     ['invite_used', 410, 'This invite was already used'],
-    ['invite_revoked', 410, 'This invite was withdrawn'],
+    ['invite_revoked', 410, 'This invite was revoked'],
     ['invite_not_found', 404, "We can't find this invite"],
   ])('explains %s', async (code, status, expectedTitle) => {
     stubRouteError(server, 'POST /invites/preview', { status, code });
