@@ -1,3 +1,4 @@
+import { assertSubscribed } from '../auth/authenticateRequest.js';
 import { uuidParamsSchema } from '../http/schemas.js';
 import { ROW_SCHEMAS } from '../sync/schemas.js';
 import { accessSchema } from './access.js';
@@ -10,12 +11,14 @@ export const teamRoutes = [
     method: 'patch',
     path: '/members/:id',
     permission: 'manageTeam',
-    requiresSubscription: true,
     params: uuidParamsSchema,
     body: accessSchema.partial(),
     response: ROW_SCHEMAS.members,
-    handle: ({ auth, params, body }, services) =>
-      updateMember(services, auth.member, params.id, body),
+    handle({ auth, params, body }, services) {
+      // The last PM can hand a lapsed workspace over without paying for it first.
+      if (body.role !== 'PM') assertSubscribed(auth.workspace);
+      return updateMember(services, auth.member, params.id, body);
+    },
   },
   {
     operationId: 'removeMember',

@@ -4,7 +4,7 @@ import {
   buildVendorArgs,
 } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { getOutcome, refreshTokens } from '../support/accounts.js';
+import { getOutcome, refreshTokens, setSubscriptionState } from '../support/accounts.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { addMember, createWorkspace } from '../support/workspaces.js';
 
@@ -38,6 +38,14 @@ async function listAssignedTurnIds() {
 }
 
 describe('PATCH /members/:id', () => {
+  it('makes a member PM in a lapsed workspace', async () => {
+    await setSubscriptionState(server, manager, 'lapsed');
+
+    const { body } = await updateMember(tech, { role: 'PM' });
+
+    expect(body.role).toBe('PM');
+  });
+
   it("resets the member's next pull to the new scope", async () => {
     const { cursor } = await tech.pullChanges();
 

@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useWritePermission } from '../../hooks/usePermission';
 import { MenuSheet } from '../common';
+import { ROLE_ICONS } from './roleIcons';
 
-export function MemberMenuSheet({ member, isSelf, onEdit, onRemove, onClose }) {
+export function MemberMenuSheet({ member, isSelf, onEdit, onPromote, onRemove, onClose }) {
   const { t } = useTranslation();
   const canEdit = useWritePermission('manageTeam');
   const items = [
     canEdit && { icon: 'shield-checkmark-outline', label: t('team:edit.label'), onPress: onEdit },
+    !canEdit &&
+      member.role !== 'PM' && {
+        icon: ROLE_ICONS.PM,
+        label: t('team:promote.label'),
+        onPress: onPromote,
+      },
     !isSelf && {
       icon: 'person-remove-outline',
       label: t('team:remove.label'),

@@ -5,6 +5,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectProperties, selectVendorsById } from '../../store/slices/workspaceSelectors';
 import { Avatar, ListRow } from '../common';
 
+const MAX_LISTED_PROPERTY_COUNT = 2;
+
 /** Returns the member's company or properties in words. */
 function useScopeDescription({ role, propertyIds, vendorId }) {
   const { t } = useTranslation();
@@ -14,6 +16,8 @@ function useScopeDescription({ role, propertyIds, vendorId }) {
   if (role === 'Vendor') return vendorsById[vendorId]?.name;
   if (!isPropertyScopedRole(role)) return t('common:allProperties');
   const names = properties.filter(({ id }) => propertyIds.includes(id)).map(({ name }) => name);
+  if (names.length > MAX_LISTED_PROPERTY_COUNT)
+    return t('team:propertyCount', { count: names.length });
   return formatList(names) || t('team:noProperties');
 }
 

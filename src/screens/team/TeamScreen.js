@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { Button, EmptyState, Screen, ScreenHeader, SectionedList } from '../../components/common';
 import { InviteMenuSheet, RevokeInviteSheet } from '../../components/team/InviteSheets';
 import { MemberMenuSheet } from '../../components/team/MemberMenuSheet';
+import { PromoteMemberSheet } from '../../components/team/PromoteMemberSheet';
 import { RemoveMemberSheet } from '../../components/team/RemoveMemberSheet';
 import { InviteRow, MemberRow } from '../../components/team/TeamRows';
 import { useWritePermission } from '../../hooks/usePermission';
@@ -92,9 +93,13 @@ export function TeamScreen({ navigation }) {
           member={sheet.member}
           isSelf={sheet.member.id === ownId}
           onEdit={() => navigation.navigate('MemberAccess', { memberId: sheet.member.id })}
+          onPromote={() => setSheet({ ...sheet, name: 'promote' })}
           onRemove={() => setSheet({ ...sheet, name: 'remove' })}
           onClose={closeSheet}
         />
+      )}
+      {sheet?.name === 'promote' && (
+        <PromoteMemberSheet member={sheet.member} onClose={closeSheet} />
       )}
       {sheet?.name === 'remove' && <RemoveMemberSheet member={sheet.member} onClose={closeSheet} />}
     </Screen>

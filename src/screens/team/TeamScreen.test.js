@@ -50,6 +50,20 @@ beforeEach(() => {
   );
 });
 
+describe('member list', () => {
+  it('counts the properties of a member who has more than two', async () => {
+    const propertyIds = ['Maple Row', 'Elm Park', 'Oak Hill'].map(
+      (name) =>
+        server.applyMutation(team.manager, 'createProperty', buildPropertyArgs({ name })).id,
+    );
+    server.updateMember(team.tech, { propertyIds });
+
+    await renderTeam();
+
+    expect(screen.getByText('3 properties')).toBeOnTheScreen();
+  });
+});
+
 describe('invites', () => {
   it('lists an invite after it is sent', async () => {
     await startInvite();
@@ -232,5 +246,17 @@ describe('removal', () => {
 
     await screen.findByText('Luis Ortega was removed');
     expect(screen.queryByText('Invite a teammate')).toBeNull();
+  });
+});
+
+describe('a lapsed workspace', () => {
+  it('can be handed over to a teammate', async () => {
+    server.updateWorkspace({ subscriptionState: 'lapsed' });
+    await runRowCommand(/^Luis Ortega/, 'Make property manager');
+
+    await pressControl('Change role');
+
+    await screen.findByText('Access updated for Luis Ortega');
+    expect(listRequestBodies(server, 'PATCH /members/:id')).toMatchObject([{ role: 'PM' }]);
   });
 });
