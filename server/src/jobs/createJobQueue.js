@@ -27,6 +27,12 @@ function adaptTransaction(transaction) {
 export function createJobQueue({ databaseUrl }, logger) {
   const boss = new PgBoss({ connectionString: databaseUrl, max: 2, migrate: false });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+  const workerIdsByJobName = new Map();
+
+  /** Makes this process's worker skip the rest of its polling interval. */
+  function notifyWorker(jobName) {
+    boss.notifyWorker(workerIdsByJobName.get(jobName));
+  }
 
   async function runJob(job, services, data) {
     try {
@@ -40,10 +46,11 @@ export function createJobQueue({ databaseUrl }, logger) {
   async function startWorker(job, services) {
     const options = { pollingIntervalSeconds: job.cron ? 30 : 0.5 };
     const workerId = await boss.work(job.name, options, ([{ data }]) => {
-      // Skips the polling interval after this job, so a backlog drains at full speed.
-      boss.notifyWorker(workerId);
+      // The next fetch follows this job at once, so a backlog drains at full speed.
+      notifyWorker(job.name);
       return runJob(job, services, data);
     });
+    workerIdsByJobName.set(job.name, workerId);
   }
 
   return {
@@ -57,8 +64,10 @@ export function createJobQueue({ databaseUrl }, logger) {
     },
 
     /** Enqueues a job. With a Knex `transaction`, the job exists only if that transaction commits. */
-    enqueueJob(name, data, transaction) {
-      return boss.send(name, data, transaction ? { db: adaptTransaction(transaction) } : {});
+    async enqueueJob(name, data, transaction) {
+      await boss.send(name, data, transaction ? { db: adaptTransaction(transaction) } : {});
+      // Not awaited: `transaction` ends only after this function returns.
+      Promise.allSettled([transaction?.executionPromise]).then(() => notifyWorker(name));
     },
 
     stop: () => boss.stop({ graceful: true, timeout: 10_000 }),

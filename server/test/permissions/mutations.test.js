@@ -1,20 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import { MUTATION_TYPES, ROLES } from '@keyturn/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilders.js';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/useTestServer.js';
-import { createCaseTurn, MUTATION_CASES } from './mutationCases.js';
+import { buildMutationCases } from './mutationCases.js';
 import { createRoleTeam, listChangedRows } from './teams.js';
 
 const server = useTestServer();
 let team;
+let otherTeam;
+let casesByType;
+
+beforeAll(async () => {
+  team = await createRoleTeam(server);
+  otherTeam = await createRoleTeam(server);
+});
 
 beforeEach(async () => {
-  team = await createRoleTeam(server);
-  await createCaseTurn(team);
+  const item = buildChecklistItem();
+  const turn = await team.createTurn({ punchItems: [item] });
+  casesByType = buildMutationCases({ turnId: turn.id, itemId: item.id });
 });
 
 /** Pushes the mutation of a case, and returns `applied` or the code of its rejection. */
 async function pushCase(client, type, overrides) {
-  const { args } = MUTATION_CASES[type];
+  const { args } = casesByType[type];
   const caseArgs = typeof args === 'function' ? args(team) : args;
   const [{ status, error }] = await client.pushMutations([
     { type, args: { ...caseArgs, ...overrides } },
@@ -24,16 +34,16 @@ async function pushCase(client, type, overrides) {
 
 async function applyCases(types) {
   for (const type of types) {
-    const [role] = MUTATION_CASES[type].roles;
+    const [role] = casesByType[type].roles;
     expect(await pushCase(team.clientsByRole[role], type)).toBe('applied');
   }
 }
 
 it('has a case for every mutation', () => {
-  expect(Object.keys(MUTATION_CASES).sort()).toEqual([...MUTATION_TYPES].sort());
+  expect(Object.keys(casesByType).sort()).toEqual([...MUTATION_TYPES].sort());
 });
 
-describe.each(Object.entries(MUTATION_CASES))('%s', (type, mutationCase) => {
+describe.each(Object.entries(buildMutationCases()))('%s', (type, mutationCase) => {
   const { roles, requires = [], outsiderResult = 'turn_not_found' } = mutationCase;
   const roleResults = ROLES.map((role) => [roles.includes(role) ? 'applied' : 'forbidden', role]);
 
@@ -44,7 +54,7 @@ describe.each(Object.entries(MUTATION_CASES))('%s', (type, mutationCase) => {
   });
 
   it('changes nothing when a member of another workspace pushes it', async () => {
-    const outsider = (await createRoleTeam(server)).clientsByRole[roles[0]];
+    const outsider = otherTeam.clientsByRole[roles[0]];
 
     const changedRows = await listChangedRows(team, async () => {
       expect(await pushCase(outsider, type)).toBe(outsiderResult);

@@ -84,7 +84,9 @@ export const REQUEST_BUILDERS = {
     const { token } = await sendInvite(server, team.manager);
     return { body: { token, name: 'Dana Cole' } };
   },
-  updateMember: ({ team }) => ({ id: team.otherTech.member.id, body: { role: 'PM' } }),
+  updateMember: ({ team }) => ({ id: team.otherTech.member.id, body: { role: 'SM' } }),
   removeMember: ({ team }) => ({ id: team.otherTech.member.id }),
-  submitPurchase: () => ({ body: { platform: 'ios', purchaseToken: `fake-${randomUUID()}` } }),
+  submitPurchase: ({ client }) => ({
+    body: { platform: 'ios', purchaseToken: `fake-${randomUUID()}@${client.member.workspaceId}` },
+  }),
 };

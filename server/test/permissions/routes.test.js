@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ROUTES } from '../../src/routes.js';
 import { setSubscriptionState } from '../support/accounts.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -42,10 +42,29 @@ const STATUSES_BY_OPERATION_ID = {
   acceptInvite: [403, 403, 403, 403, 403, 403, 403, 403, 200],
   updateMember: [200, 403, 403, 403, 403, 404, 402, 403, 401],
   removeMember: [204, 403, 403, 403, 403, 404, 204, 403, 401],
+  listBillingPlatforms: [200, 403, 403, 403, 403, 200, 200, 403, 401],
   submitPurchase: [200, 403, 403, 403, 403, 200, 200, 403, 401],
 };
 
+/** These routes end a session or a membership, so their cases cannot share a team. */
+const DESTRUCTIVE_OPERATION_IDS = [
+  'verifyCode',
+  'signOut',
+  'changePassword',
+  'deleteAccount',
+  'removeMember',
+];
+
 const server = useTestServer();
+let sharedTeam;
+
+beforeAll(async () => {
+  sharedTeam = await createRoleTeam(server);
+});
+
+function getTeam({ operationId }) {
+  return DESTRUCTIVE_OPERATION_IDS.includes(operationId) ? createRoleTeam(server) : sharedTeam;
+}
 
 function getClient(team, caller) {
   if (caller === 'outsider') return createWorkspace(server);
@@ -58,7 +77,10 @@ async function prepareRequest(route, team, caller) {
   const client = await getClient(team, caller);
   const { id, body, file } =
     (await REQUEST_BUILDERS[route.operationId]?.({ server, team, client })) ?? {};
-  if (caller === 'lapsed') await setSubscriptionState(server, client, 'lapsed');
+  if (caller === 'lapsed') {
+    await setSubscriptionState(server, client, 'lapsed');
+    onTestFinished(() => setSubscriptionState(server, client, 'trial'));
+  }
   if (caller === 'removed')
     await team.manager.request.delete(`/members/${client.member.id}`).expect(204);
 
@@ -80,13 +102,13 @@ describe.each(ROUTES)('$method $path', (route) => {
   const callerStatuses = CALLERS.map((caller, index) => [caller, statuses[index]]);
 
   it.each(callerStatuses)('responds to caller %s with %i', async (caller, expectedStatus) => {
-    const sendRequest = await prepareRequest(route, await createRoleTeam(server), caller);
+    const sendRequest = await prepareRequest(route, await getTeam(route), caller);
 
     expect((await sendRequest()).status).toBe(expectedStatus);
   });
 
   it('lets a member of another workspace change nothing', async () => {
-    const team = await createRoleTeam(server);
+    const team = await getTeam(route);
     const sendRequest = await prepareRequest(route, team, 'outsider');
 
     expect(await listChangedRows(team, sendRequest)).toEqual([]);

@@ -1,4 +1,5 @@
 import { createSyncTeam } from '../support/createSyncTeam.js';
+import { pullAllPages } from '../support/syncReads.js';
 
 /** Like `createSyncTeam`, with the API clients also listed by role. */
 export async function createRoleTeam(server) {
@@ -15,7 +16,7 @@ export async function createRoleTeam(server) {
 
 /** Returns the rows of the team's workspace that change while `operation` runs. */
 export async function listChangedRows({ manager }, operation) {
-  const { cursor } = await manager.pullChanges();
+  const { cursor } = await pullAllPages(manager);
   await operation();
   const { changes } = await manager.pullChanges(cursor);
   return Object.values(changes).flat();
