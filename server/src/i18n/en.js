@@ -46,7 +46,7 @@ export const en = {
       body: 'Open Keyturn and sign in with the address that was invited.',
     },
     invite_revoked: {
-      title: 'This invite was cancelled',
+      title: 'This invite was revoked',
       body: 'Ask your property manager for a new one.',
     },
   },

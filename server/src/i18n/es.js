@@ -46,7 +46,7 @@ export const es = {
       body: 'Abre Keyturn e inicia sesión con el correo que recibió la invitación.',
     },
     invite_revoked: {
-      title: 'Esta invitación se canceló',
+      title: 'Esta invitación se retiró',
       body: 'Pide una nueva a tu gerente de propiedad.',
     },
   },

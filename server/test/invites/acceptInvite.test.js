@@ -167,6 +167,18 @@ describe('an invite link', () => {
     expect(text).toContain(`href="keyturn://invites/${invite.token}"`);
   });
 
+  it.each([
+    ['<script>alert(1)</script>', '&lt;script&gt;alert(1)&lt;/script&gt;'],
+    ['=1+1', '=1+1'],
+  ])('shows the workspace name %s as text', async (workspaceName, expectedHtml) => {
+    const invite = await sendInvite(server, await createWorkspace(server, { workspaceName }));
+
+    const { text } = await getInvitePage(invite);
+
+    expect(text).toContain(`<title>Join ${expectedHtml} on Keyturn</title>`);
+    expect(text).toContain(`Join ${expectedHtml} on Keyturn</h1>`);
+  });
+
   it("shows the page in the browser's language", async () => {
     const invite = await sendInvite(server, manager);
 
@@ -188,7 +200,7 @@ describe('an invite link', () => {
     },
     {
       outcome: '410 invite_revoked',
-      title: 'This invite was cancelled',
+      title: 'This invite was revoked',
       invalidate: ({ id }) => manager.request.delete(`/invites/${id}`),
     },
     {
