@@ -34,7 +34,7 @@ const TABLE_DEFINITIONS = {
     item_id text collate "C" not null,
     type text not null check (type in ('photo', 'reason')),
     photo_path text,
-    upload_state text check (upload_state in ('local', 'uploaded')),
+    upload_state text check (upload_state in ('local', 'uploaded', 'failed')),
     reason_code text
       check (reason_code in ('doneBeforeTurn', 'notAccessible', 'notApplicable', 'other')),
     note text not null,
