@@ -18,7 +18,9 @@ export function BrandHeader() {
         <Text role="heading" variant="display">
           Keyturn
         </Text>
-        <Text color="mutedText">{t('auth:tagline')}</Text>
+        <Text variant={isStacked ? 'body' : 'secondary'} color="mutedText">
+          {t('auth:tagline')}
+        </Text>
       </View>
     </View>
   );

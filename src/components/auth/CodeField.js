@@ -20,13 +20,14 @@ export function CodeField({ email, ...fieldProps }) {
   );
 }
 
-export function ResendCodeButton({ email }) {
+export function ResendCodeButton({ email, onSent }) {
   const { t } = useTranslation();
   const sendCode = useSendCode();
   const showToast = useToast();
 
   async function resendCode() {
     await sendCode(email);
+    onSent?.();
     showToast(t('auth:code.resent'));
   }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, PasswordField } from '../common';
@@ -16,18 +17,21 @@ export function PasswordOrCodeFields({ form, ...passwordProps }) {
   const sendCode = useSendCode();
   const [typedEmail, usesCode] = useWatch({ control: form.control, name: ['email', 'usesCode'] });
   const email = typedEmail.trim();
+  // The `email` field stays editable after the code is sent.
+  const [recipientEmail, setRecipientEmail] = useState(email);
 
   async function switchToCode() {
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     await sendCode(email);
+    setRecipientEmail(email);
     form.setValue('usesCode', true);
   }
 
   if (usesCode) {
     return (
       <>
-        <CodeField autoFocus submitsForm form={form} email={email} />
-        <ResendCodeButton email={email} />
+        <CodeField autoFocus submitsForm form={form} email={recipientEmail} />
+        <ResendCodeButton email={email} onSent={() => setRecipientEmail(email)} />
         <Button
           isCompact
           variant="link"

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'space-around',
     columnGap: SPACING.medium,
   },
   link: { paddingHorizontal: 0 },

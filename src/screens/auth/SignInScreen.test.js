@@ -175,6 +175,17 @@ describe('sign-up', () => {
     ]);
   });
 
+  it('names a corrected address only once a code was sent to it', async () => {
+    await pressControl('E-mail me a code instead');
+    await screen.findByText('Send a new code');
+    await fillFields({ 'E-mail': 'priya@example.org' });
+    expect(screen.getByText(/^Sent to priya@example\.com/)).toBeOnTheScreen();
+
+    await pressControl('Send a new code');
+
+    expect(await screen.findByText(/^Sent to priya@example\.org/)).toBeOnTheScreen();
+  });
+
   it('asks before it discards the form', async () => {
     await pressControl('Back');
 
