@@ -111,6 +111,36 @@ describe('addEvidence', () => {
   });
 });
 
+describe('markUploadFailed', () => {
+  const args = { evidenceId: 'photo' };
+
+  it("sets the upload state of the member's own photo to failed", () => {
+    completeItem('tech', 'photoItem', PHOTO);
+
+    workspace.applyMutation('tech', 'markUploadFailed', args);
+
+    expect(workspace.getTurnState().evidence).toMatchObject([{ uploadState: 'failed' }]);
+  });
+
+  it('rejects the photo of another member', () => {
+    completeItem('tech', 'photoItem', PHOTO);
+
+    expect(workspace.getRejectionCode('pm', 'markUploadFailed', args)).toBe('forbidden');
+  });
+
+  it('leaves evidence that awaits no upload unchanged', () => {
+    completeItem('tech', 'photoItem', {
+      id: 'reason',
+      type: 'reason',
+      reasonCode: 'notAccessible',
+    });
+
+    workspace.applyMutation('tech', 'markUploadFailed', { evidenceId: 'reason' });
+
+    expect(workspace.getTurnState().evidence).toMatchObject([{ uploadState: null }]);
+  });
+});
+
 describe('reopenPunchItem', () => {
   const reopenItem = () =>
     workspace.applyMutation('sm', 'reopenPunchItem', { itemId: 'photoItem' });

@@ -3,7 +3,8 @@ import { buildSampleMutations } from './support/buildSampleMutations.js';
 import { createTestWorkspace, NOW } from './support/createTestWorkspace.js';
 
 const TYPES_BY_ALLOWED_MEMBERS = {
-  pm: ['createProperty', 'deleteProperty', 'cancelTurn', 'restoreTurn'],
+  // `markUploadFailed` is limited to the creator of the evidence, who is the PM in the sample.
+  pm: ['createProperty', 'deleteProperty', 'cancelTurn', 'restoreTurn', 'markUploadFailed'],
   'pm sm': [
     ...['updateProperty', 'createVendor', 'updateVendor', 'deleteVendor'],
     ...['createTemplateItem', 'updateTemplateItem', 'reorderTemplateItems', 'deleteTemplateItem'],

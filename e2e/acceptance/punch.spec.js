@@ -78,3 +78,18 @@ test('a second device reads "Upload pending", then shows the photo unprompted', 
 
   await expect(managerPage.getByAltText('Full-size photo')).toHaveJSProperty('naturalWidth', 1600);
 });
+
+test('a second device learns that a rejected photo was discarded', async ({ team, openDevice }) => {
+  const techPage = await openDevice(team.tech);
+  await techPage.route('**/evidence/*/photo', (route) => route.fulfill({ status: 413 }));
+  await pressButton(techPage, /^Unit 204/);
+  await completeWithPhoto(techPage, ITEM_LABEL);
+  await pressButton(techPage, /^1 change/);
+
+  await pressButton(techPage, 'Discard');
+  await pressButton(techPage.getByRole('dialog'), 'Discard');
+
+  const managerPage = await openDevice(team.manager);
+  await pressButton(managerPage, /^Unit 204/);
+  await expect(getPunchItem(managerPage, ITEM_LABEL)).toContainText('Photo was never uploaded');
+});

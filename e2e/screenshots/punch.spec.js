@@ -99,6 +99,7 @@ test('the punch list and Evidence sheet of a tech', async ({ team, openDevice })
 
   await page.context().setOffline(true);
   await pressButton(page, 'Mark done');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'punch/offline');
   await pressButton(page, 'Add punch item');
   await captureScreen(page, 'punch/add-item');
@@ -121,7 +122,6 @@ test('the item sheet, photo viewer and activity of a manager', async ({ team, op
   await captureScreen(page, 'photos/viewer');
   await page.mouse.dblclick(195, 400, { delay: 40 });
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(390);
-  await captureScreen(page, 'photos/zoomed');
   await pressButton(page, 'Close');
   await pressButton(page, 'Remove from this unit');
   await captureScreen(page, 'punch/remove');
@@ -177,7 +177,7 @@ test('locked punch lists', async ({ server, team, openDevice }) => {
   await expect(page.getByRole('button', { name: /^Read-only/ })).toBeVisible();
   await captureScreen(page, 'punch/cancelled-read-only');
 
-  await pressButton(page, 'Open photo');
+  await pressButton(page, 'Open photo, Upload pending');
   await captureScreen(page, 'photos/upload-pending');
 });
 
@@ -208,4 +208,9 @@ test('pending changes', async ({ team, openDevice }) => {
   await pressButton(page, 'Discard all');
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await captureScreen(page, 'pending/empty');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'activity/discarded-photo');
+  await pressButton(page, 'Open photo, Photo was never uploaded');
+  await captureScreen(page, 'photos/discarded');
 });

@@ -39,6 +39,15 @@ function addEvidence(turnState, args, context) {
   };
 }
 
+/** Records that the only copy of a photo was deleted before its upload. The evidence and its note stay. */
+function markUploadFailed(turnState, { evidenceId }, { actor }) {
+  const evidence = getRow(turnState, 'evidence', evidenceId);
+  if (evidence.createdBy !== actor.id)
+    throw new DomainError('forbidden', `Member ${actor.id} did not create evidence ${evidenceId}`);
+  if (evidence.uploadState !== 'local') return {};
+  return { evidence: [{ ...evidence, uploadState: 'failed' }] };
+}
+
 function completePunchItem(turnState, args, context) {
   const { turn } = turnState;
   assertCanWorkOnTurn(turn, context);
@@ -130,6 +139,12 @@ export const punchMutations = {
     permission: 'workOnTurn',
     args: { ...itemArgs, evidence: schema.object(EVIDENCE_FIELDS) },
     apply: addEvidence,
+  },
+  markUploadFailed: {
+    scope: 'turn',
+    permission: 'workOnTurn',
+    args: { turnId: schema.id, evidenceId: schema.id },
+    apply: markUploadFailed,
   },
   addPunchItem: {
     scope: 'turn',

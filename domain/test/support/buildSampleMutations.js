@@ -65,6 +65,7 @@ export function buildSampleMutations({ propertyId, vendorId }) {
         evidence: { id: randomUUID(), type: 'reason', reasonCode: 'other', note: 'No sink' },
       }),
       addEvidence: { turnId, itemId, evidence: buildPhotoEvidence() },
+      markUploadFailed: { turnId, evidenceId: draft.photos[0].id },
       addPunchItem: buildChecklistItem({ turnId }),
       reopenPunchItem: { turnId, itemId },
       removePunchItem: { turnId, itemId },

@@ -15,7 +15,7 @@ function listChosenValues(
     toPhase && t(`common:phases.${toPhase}`),
     toStatus && t(`common:vendorStatuses.${toStatus}`),
     decision && t(`pending:decisions.${decision}`),
-    fields.result && t(`pending:results.${fields.result}`),
+    fields.result && t(`inspections:results.${fields.result}`),
     date && formatDate(date),
   ];
 }
@@ -23,11 +23,11 @@ function listChosenValues(
 /**
  * Puts a pending change into words.
  * @param {import('../../store/slices/pendingSelectors').PendingChange} change
- * @param {{t: import('i18next').TFunction, formatDate: Function, formatDateTime: Function}} language
+ * @param {{t: import('i18next').TFunction, formatDate: Function, formatDateTime: Function}} context
  * @returns {{title: string, subtitle: string, photos: {id: string}[], typedText?: string, reasonCode?: string, statusText?: string}}
  */
-export function describePendingChange(change, language) {
-  const { t, formatDateTime } = language;
+export function describePendingChange(change, context) {
+  const { t, formatDateTime } = context;
   const { subject } = change.description;
   if (change.kind === 'photo') {
     return { title: t('pending:photoUpload'), subtitle: subject, photos: [{ id: change.id }] };
@@ -37,7 +37,7 @@ export function describePendingChange(change, language) {
   const time = formatDateTime(createdAt);
   return {
     title: t(`pending:mutations.${type}`),
-    subtitle: [subject, ...listChosenValues(args, language)].filter(Boolean).join(' · '),
+    subtitle: [subject, ...listChosenValues(args, context)].filter(Boolean).join(' · '),
     photos: args.evidence?.type === 'photo' ? [args.evidence] : [],
     typedText: listTypedTexts(args).join('\n'),
     reasonCode: args.evidence?.reasonCode,

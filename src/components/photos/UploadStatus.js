@@ -11,6 +11,7 @@ const APPEARANCE_BY_STATE = {
   retrying: { tone: 'warning', icon: 'refresh' },
   tooLarge: { tone: 'danger', icon: 'alert-circle' },
   rejected: { tone: 'danger', icon: 'alert-circle' },
+  discarded: { tone: 'neutral', icon: 'close-circle-outline' },
 };
 
 /** @returns {{label: string, tone: string, icon: string}|null} `null` once all `photos` are uploaded. */

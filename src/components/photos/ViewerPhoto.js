@@ -7,7 +7,11 @@ import { SPACING, useTheme } from '../../theme';
 import { Icon, Text } from '../common';
 import { usePhotoSource } from './usePhotoSource';
 
-const PLACEHOLDER_ICONS = { notUploaded: 'cloud-upload-outline', failed: 'cloud-offline-outline' };
+const PLACEHOLDER_ICONS = {
+  notUploaded: 'cloud-upload-outline',
+  discarded: 'close-circle-outline',
+  failed: 'cloud-offline-outline',
+};
 
 function Placeholder({ status, containerSize }) {
   const { t } = useTranslation();

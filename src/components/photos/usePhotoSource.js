@@ -10,7 +10,7 @@ import { selectDownloadRetryKey } from '../../store/slices/photoSelectors';
  * whenever the retry key changes. The calling component must be keyed by `evidence.id`.
  * @param {{id: string, uploadState?: string}} evidence
  * @param {'full'|'thumbnail'} size
- * @returns {{status: 'resolving'|'available'|'notUploaded'|'failed', source?: object, handleError: () => void}}
+ * @returns {{status: 'resolving'|'available'|'notUploaded'|'discarded'|'failed', source?: object, handleError: () => void}}
  */
 export function usePhotoSource({ id, uploadState }, size) {
   const services = useServices();
@@ -23,8 +23,9 @@ export function usePhotoSource({ id, uploadState }, size) {
 
   useEffect(() => {
     let isCurrent = true;
+    const missingStatus = uploadState === 'failed' ? 'discarded' : 'notUploaded';
     getPhotoSource(services, { id, uploadState }, size)
-      .then((source) => ({ status: source ? 'available' : 'notUploaded', source, retryKey }))
+      .then((source) => ({ status: source ? 'available' : missingStatus, source, retryKey }))
       .catch(() => ({ status: 'failed' }))
       .then((nextAttempt) => isCurrent && setAttempt(nextAttempt));
     return () => {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import {
   Button,
   ConfirmSheet,
@@ -15,6 +15,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
+import { discardRejectedPhotos } from '../../services/photos/discardRejectedPhotos';
 import { selectPendingGroups } from '../../store/slices/pendingSelectors';
 
 function buildSection(t, { turnId, unit, propertyName, rejected, queued }) {
@@ -36,6 +37,7 @@ function listIds(changes, kind) {
 export function PendingChangesScreen() {
   const { t } = useTranslation();
   const sync = useSync();
+  const store = useStore();
   const showToast = useToast();
   const { isRefreshing, refresh } = useRefresh();
   const groups = useSelector(selectPendingGroups);
@@ -53,7 +55,7 @@ export function PendingChangesScreen() {
 
   async function discardChanges() {
     await sync.discardRejected(listIds(changesToDiscard, 'mutation'));
-    await sync.discardPhotos(listIds(changesToDiscard, 'photo'));
+    await discardRejectedPhotos({ store, sync }, listIds(changesToDiscard, 'photo'));
   }
 
   function renderRow(row) {

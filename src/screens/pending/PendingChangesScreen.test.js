@@ -60,6 +60,13 @@ async function renderOversizedPhoto() {
   return app;
 }
 
+async function discardChange() {
+  await pressButton('Discard');
+  await screen.findByText('Discard this change?');
+  await pressButton('Discard');
+  await screen.findByText('Everything is sent');
+}
+
 it.each(LOCALES)('has a name for every mutation type in locale %s', (locale) => {
   const names = createI18n(locale).getResource(locale, 'pending', 'mutations');
 
@@ -169,11 +176,8 @@ describe('rejected changes', () => {
   it('are deleted with their photo after a confirmation', async () => {
     const { adapters } = await renderRejectedActions([buildPhotoAction()]);
 
-    await pressButton('Discard');
-    await screen.findByText('Discard this change?');
-    await pressButton('Discard');
+    await discardChange();
 
-    await screen.findByText('Everything is sent');
     expect(adapters.photoFiles.listFileNames()).toEqual([]);
   });
 
@@ -203,5 +207,27 @@ describe('a photo that is too large', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  it('is marked as failed on the server by Discard', async () => {
+    const { syncNow } = await renderOversizedPhoto();
+
+    await discardChange();
+    await syncNow();
+
+    expect(team.server.workspace.getTurnState(turn.id).evidence).toMatchObject([
+      { uploadState: 'failed' },
+    ]);
+  });
+
+  it('can be discarded although the turn is no longer visible', async () => {
+    const { syncNow } = await renderOversizedPhoto();
+    await screen.findByText('Photo is too large to upload');
+    team.server.updateMember(team.tech, { propertyIds: [] });
+    await syncNow();
+
+    await discardChange();
+
+    expect(screen.queryByText('Photo is too large to upload')).toBeNull();
   });
 });

@@ -5,11 +5,19 @@ import { selectSession } from './sessionSlice';
 import { selectIsOffline, selectUploadingEvidenceId } from './syncSlice';
 import { selectTurnState } from './turnSelectors';
 
-const INCOMPLETE_STATES_BY_SEVERITY = ['tooLarge', 'rejected', 'retrying', 'uploading', 'pending'];
+const INCOMPLETE_STATES_BY_SEVERITY = [
+  'tooLarge',
+  'rejected',
+  'retrying',
+  'uploading',
+  'pending',
+  'discarded',
+];
 
 function selectPhotoState(state, evidence) {
   const upload = selectPhotoUpload(state, evidence.id);
   if (evidence.uploadState === 'uploaded' || upload?.status === 'uploaded') return 'uploaded';
+  if (evidence.uploadState === 'failed') return 'discarded';
   if (upload?.status === 'rejected')
     return upload.errorCode === 'payload_too_large' ? 'tooLarge' : 'rejected';
   if (selectUploadingEvidenceId(state) === evidence.id) return 'uploading';
@@ -20,7 +28,7 @@ function selectPhotoState(state, evidence) {
  * Returns the most severe upload state of `photos`. A photo that is queued on another phone is `pending`.
  * @param {object} state
  * @param {{id: string, uploadState?: string}[]} photos Evidence rows of type `photo`.
- * @returns {'tooLarge'|'rejected'|'retrying'|'uploading'|'pending'|'uploaded'}
+ * @returns {'tooLarge'|'rejected'|'retrying'|'uploading'|'pending'|'discarded'|'uploaded'}
  */
 export function selectUploadState(state, photos) {
   const photoStates = photos.map((evidence) => selectPhotoState(state, evidence));
