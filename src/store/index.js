@@ -1,6 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { clockReducer } from './slices/clockSlice';
-import { commentDraftsReducer } from './slices/commentDraftsSlice';
 import { preferencesReducer } from './slices/preferencesSlice';
 import { replicaReducer } from './slices/replicaSlice';
 import { sessionReducer } from './slices/sessionSlice';
@@ -11,7 +10,6 @@ export function createStore() {
   return configureStore({
     reducer: {
       clock: clockReducer,
-      commentDrafts: commentDraftsReducer,
       preferences: preferencesReducer,
       replica: replicaReducer,
       session: sessionReducer,

@@ -2,11 +2,13 @@ import {
   buildChecklistItem,
   buildCompletionArgs,
 } from '@keyturn/domain/test/support/argumentBuilders';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderTurn } from '../../../dev/testing/punchSteps';
+import { waitForTransition } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
+import { loadCommentDraft } from '../../services/turns/commentDraftStorage';
 
 let team;
 let turn;
@@ -18,6 +20,12 @@ beforeEach(() => {
 
 function renderActivity(member) {
   return renderTurn(team, member, turn, 'activity');
+}
+
+async function restartOnActivity({ restartApp }) {
+  await restartApp();
+  await act(async () => navigationRef.navigate('TurnDetail', { turnId: turn.id, tab: 'activity' }));
+  await waitForTransition();
 }
 
 it('shows the name, role, time, reason and note of a completion', async () => {
@@ -99,6 +107,35 @@ describe('the comment box', () => {
     await user.press(screen.getByRole('tab', { name: 'Activity' }));
 
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Subfloor is');
+  });
+
+  it('keeps a draft across a restart', async () => {
+    const app = await renderActivity(team.tech);
+    await fillField('Add a comment', 'Subfloor is');
+
+    await restartOnActivity(app);
+
+    expect(await screen.findByDisplayValue('Subfloor is')).toBeOnTheScreen();
+  });
+
+  it('does not restore a comment that was sent', async () => {
+    const app = await renderActivity(team.tech);
+    await fillField('Add a comment', 'Subfloor is still wet');
+    await pressButton('Send comment');
+    await screen.findByDisplayValue('');
+
+    await restartOnActivity(app);
+
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+  });
+
+  it('has its draft deleted on sign-out', async () => {
+    const { services } = await renderActivity(team.tech);
+    await fillField('Add a comment', 'Subfloor is');
+
+    await act(() => services.sessionManager.signOut());
+
+    expect(await loadCommentDraft(team.tech.id, turn.id)).toBeNull();
   });
 
   it('is absent for an RM', async () => {

@@ -1,24 +1,21 @@
 import { schema } from '@keyturn/domain';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'react-redux';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useSync } from '../../hooks/useServices';
-import { commentDraftChanged, selectCommentDraft } from '../../store/slices/commentDraftsSlice';
 import { SPACING, TAP_SIZE } from '../../theme';
 import { IconButton, Notice, TextField } from '../common';
+import { useCommentDraft } from './useCommentDraft';
 
 const MAX_LINE_COUNT = 3;
 
-/** Adds a comment to the turn `turnId`, then calls `onSent`. An unsent draft is kept in the store. */
+/** Adds a comment to the turn `turnId`, then calls `onSent`. */
 export function CommentBox({ turnId, onSent }) {
   const { t } = useTranslation();
   const sync = useSync();
-  const store = useStore();
   const form = useAppForm({
-    defaultValues: { text: selectCommentDraft(store.getState(), turnId) },
+    defaultValues: { text: '' },
     // A blank box is no error: it only disables the button.
     parsers: { text: schema.optionalNote },
     async onSubmit({ text }) {
@@ -28,10 +25,7 @@ export function CommentBox({ turnId, onSent }) {
     },
   });
   const draft = useWatch({ control: form.control, name: 'text' });
-
-  useEffect(() => {
-    store.dispatch(commentDraftChanged({ turnId, text: draft }));
-  }, [store, turnId, draft]);
+  useCommentDraft(form, turnId);
 
   return (
     <View style={styles.box}>

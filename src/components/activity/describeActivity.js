@@ -20,11 +20,11 @@ function describeUnknownType(_payload, { t }) {
 /**
  * Puts an activity entry into words.
  * @param {{type: string, payload: object}} entry
- * @param {{t: import('i18next').TFunction, formatDate: (date: string) => string}} language
+ * @param {{t: import('i18next').TFunction, formatDate: (date: string) => string}} context
  * @returns {{icon: string, tone: string, title: string, details?: string[], reasonCode?: string|null, note?: string}}
  *   `note` is text that the actor typed.
  */
-export function describeActivity({ type, payload }, language) {
+export function describeActivity({ type, payload }, context) {
   const describe = DESCRIBERS_BY_TYPE[type] ?? describeUnknownType;
-  return describe(payload, language);
+  return describe(payload, context);
 }
