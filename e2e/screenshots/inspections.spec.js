@@ -75,10 +75,11 @@ test('lists and report', async ({ team, openDevice }) => {
   await createInspectedTurn(team, page);
   await team.createTurn({ unit: '310', punchItems: [] });
   await team.createTurn({ unit: 'Building 12 – Penthouse B with roof terrace' });
+  await page.reload();
   await openInspectionsTab(page);
   await expect(page.getByRole('button', { name: 'Start inspection' })).toBeVisible();
   await captureScreen(page, 'inspections/tab');
-  await pressButton(page, 'Search by unit');
+  await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('999');
   await captureScreen(page, 'inspections/tab-no-match');
   await page.getByRole('textbox').fill('pent');

@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     borderTopWidth: 1,
   },
-  progress: { width: '46%', flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  progress: { width: '38%', flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
 });

@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 import { BoardEmptyState } from '../../components/board/BoardEmptyState';
 import { BoardFilters, NO_FILTERS } from '../../components/board/BoardFilters';
 import { BoardHeader } from '../../components/board/BoardHeader';
-import { BoardSearchBar } from '../../components/board/BoardSearchBar';
 import { FirstRunButton, FirstRunGuide } from '../../components/board/FirstRunGuide';
 import { TurnCard } from '../../components/board/TurnCard';
 import { CardSeparator, FloatingButton, List, Screen } from '../../components/common';
+import { UnitSearchBar } from '../../components/turns/UnitSearchBar';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useWritePermission } from '../../hooks/usePermission';
 import {
@@ -65,7 +65,7 @@ export function BoardScreen({ navigation }) {
   }
 
   const header = isSearching ? (
-    <BoardSearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
+    <UnitSearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
   ) : (
     <BoardHeader
       property={property}

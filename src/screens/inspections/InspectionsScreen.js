@@ -1,7 +1,6 @@
 import { findRow } from '@keyturn/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   EmptyState,
@@ -10,14 +9,13 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
-  TextBox,
 } from '../../components/common';
 import { InspectionCard } from '../../components/inspections/InspectionCard';
 import { PropertyFilterSheet } from '../../components/properties/PropertyFilterSheet';
+import { UnitSearchBar } from '../../components/turns/UnitSearchBar';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { buildQueueRows, selectInspectionQueue } from '../../store/slices/inspectionSelectors';
 import { selectProperties } from '../../store/slices/workspaceSelectors';
-import { SPACING } from '../../theme';
 
 export function InspectionsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,25 +23,21 @@ export function InspectionsScreen({ navigation }) {
   const properties = useSelector(selectProperties);
   const [selectedPropertyId, setSelectedPropertyId] = useState(null);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const [isSearching, setIsSearching] = useState(false);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(null);
+  const isSearching = query !== null;
 
   const property =
     properties.length === 1 ? properties[0] : findRow(properties, selectedPropertyId);
   const propertyId = property?.id ?? null;
+  // A search ignores the property filter, so that it finds any active unit.
   const rows = useMemo(
-    () => buildQueueRows(queue, { propertyId, query }),
-    [queue, propertyId, query],
+    () => buildQueueRows(queue, isSearching ? { query } : { propertyId }),
+    [queue, propertyId, isSearching, query],
   );
-
-  function toggleSearch() {
-    setIsSearching(!isSearching);
-    setQuery('');
-  }
 
   function clearFilters() {
     setSelectedPropertyId(null);
-    setQuery('');
+    setQuery(null);
   }
 
   function renderItem({ item: row }) {
@@ -54,34 +48,21 @@ export function InspectionsScreen({ navigation }) {
     return <InspectionCard turnState={row.turnState} isDue={row.status === 'due'} />;
   }
 
-  const header = (
-    <>
-      <ScreenHeader
-        isRoot
-        title={t('common:tabs.Inspections')}
-        subtitle={property?.name ?? t('common:allProperties')}
-        onSubtitlePress={properties.length > 1 ? () => setIsFilterOpen(true) : undefined}
-      >
-        <IconButton
-          icon={isSearching ? 'close' : 'search-outline'}
-          label={t(isSearching ? 'inspections:list.hideSearch' : 'inspections:list.showSearch')}
-          onPress={toggleSearch}
-        />
-      </ScreenHeader>
-      {isSearching && (
-        <TextBox
-          autoFocus
-          autoCorrect={false}
-          icon="search-outline"
-          label={t('inspections:list.search')}
-          placeholder={t('inspections:list.search')}
-          returnKeyType="search"
-          value={query}
-          style={styles.search}
-          onChangeText={setQuery}
-        />
-      )}
-    </>
+  const header = isSearching ? (
+    <UnitSearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
+  ) : (
+    <ScreenHeader
+      isRoot
+      title={t('common:tabs.Inspections')}
+      subtitle={property?.name ?? t('common:allProperties')}
+      onSubtitlePress={properties.length > 1 ? () => setIsFilterOpen(true) : undefined}
+    >
+      <IconButton
+        icon="search-outline"
+        label={t('board:search.open')}
+        onPress={() => setQuery('')}
+      />
+    </ScreenHeader>
   );
 
   const emptyState =
@@ -123,7 +104,3 @@ export function InspectionsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.medium },
-});

@@ -2,6 +2,7 @@ import { buildPropertyArgs, getRelativeDate } from '@keyturn/domain/test/support
 import { screen } from '@testing-library/react-native';
 import { createInspectionScenario } from '../../../dev/testing/createInspectionScenario';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const TEMPLATE = [{ area: 'Kitchen', label: 'Oven' }];
 
@@ -9,8 +10,7 @@ async function renderTab(scenario, member = scenario.tech) {
   const app = await renderApp({ server: scenario.server, member });
   await app.user.press(screen.getByRole('tab', { name: 'Inspections' }));
   await waitForTransition();
-  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, pressButton };
+  return { ...app };
 }
 
 function listUnits() {
@@ -41,13 +41,13 @@ describe('Inspections tab', () => {
     expect(listUnits()).toEqual(['Unit 204', 'Unit 1']);
   });
 
-  it('searches by unit', async () => {
+  it.each(['2b', 'Unit 12B'])('finds unit 12B by the query "%s"', async (query) => {
     const scenario = createInspectionScenario();
     scenario.createTurn({ unit: '12B' });
-    const { user, pressButton } = await renderTab(scenario);
+    const { user } = await renderTab(scenario);
 
-    await pressButton('Search by unit');
-    await user.paste(screen.getByLabelText('Unit number'), '2b');
+    await pressButton('Search');
+    await user.paste(screen.getByLabelText('Search by unit'), query);
 
     expect(listUnits()).toEqual(['Unit 12B']);
   });
@@ -60,7 +60,7 @@ describe('Inspections tab', () => {
       buildPropertyArgs({ name: 'Maple Row' }),
     );
     scenario.createTurn({ unit: '118', propertyId: property.id, techId: null });
-    const { user, pressButton } = await renderTab(scenario, scenario.manager);
+    const { user } = await renderTab(scenario, scenario.manager);
 
     await pressButton('Inspections, All properties');
     await user.press(await screen.findByRole('radio', { name: 'Maple Row' }));
@@ -88,7 +88,7 @@ describe("a turn's inspections", () => {
     [/^Start move-out inspection/, 'moveOut'],
   ])('%s copies the template into a %s draft', async (buttonName, kind) => {
     const scenario = createInspectionScenario({ template: TEMPLATE });
-    const { pressButton, syncNow } = await renderTab(scenario);
+    const { syncNow } = await renderTab(scenario);
 
     await pressButton(/^Inspections of Unit 204/);
     await pressButton(buttonName);
@@ -99,7 +99,7 @@ describe("a turn's inspections", () => {
   });
 
   it('tells a tech whom to ask when the template is empty', async () => {
-    const { pressButton } = await renderTab(createInspectionScenario());
+    await renderTab(createInspectionScenario());
 
     await pressButton(/^Inspections of Unit 204/);
     await pressButton('Start inspection');
@@ -109,7 +109,7 @@ describe("a turn's inspections", () => {
 
   it('offers a manager the editor when the template is empty', async () => {
     const scenario = createInspectionScenario();
-    const { pressButton } = await renderTab(scenario, scenario.manager);
+    await renderTab(scenario, scenario.manager);
 
     await pressButton(/^Inspections of Unit 204/);
     await pressButton('Start inspection');
@@ -119,7 +119,7 @@ describe("a turn's inspections", () => {
 
   it('offers a regional manager no new inspection', async () => {
     const scenario = createInspectionScenario({ template: TEMPLATE });
-    const { pressButton } = await renderTab(scenario, scenario.regionalManager);
+    await renderTab(scenario, scenario.regionalManager);
 
     await pressButton(/^Inspections of Unit 204/);
     await screen.findByText('No inspections yet');

@@ -13,6 +13,11 @@ export function splitUnitLabels(text) {
   return [...unitsByKey.values()];
 }
 
+/** Whether the label `unit` contains the typed `query`, ignoring letter case and a prefix such as "Unit". */
+export function matchesUnitQuery(unit, query) {
+  return unit.toLowerCase().includes(removeUnitPrefix(query.trim()).toLowerCase());
+}
+
 /** Returns those of `units` that have a turn in `activeTurnStates` at the property. */
 export function listUnitsWithActiveTurn(activeTurnStates, propertyId, units) {
   const activeUnitKeys = new Set(activeTurnStates.map(({ turn }) => getUnitKey(turn)));

@@ -5,9 +5,9 @@ import {
   getUnitSortKey,
   getUrgency,
   isMoveInAtRisk,
-  removeUnitPrefix,
 } from '@keyturn/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { matchesUnitQuery } from '../../services/turns/unitLabels';
 import { selectActiveTurnStates, selectTurnStates } from './turnSelectors';
 import { selectTodayByPropertyId } from './workspaceSelectors';
 
@@ -74,6 +74,5 @@ export function filterEntries(entries, { propertyId, techId, phase, urgency }) {
 }
 
 export function searchEntries(entries, query) {
-  const searchText = removeUnitPrefix(query.trim()).toLowerCase();
-  return entries.filter(({ turn }) => turn.unit.toLowerCase().includes(searchText));
+  return entries.filter(({ turn }) => matchesUnitQuery(turn.unit, query));
 }

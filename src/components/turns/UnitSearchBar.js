@@ -5,8 +5,8 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { IconButton, TextBox } from '../common';
 
-/** Replaces the Board's header during a search. Android's back button closes it. */
-export function BoardSearchBar({ query, onChange, onClose }) {
+/** Replaces a tab's header during a search. Android's back button closes it. */
+export function UnitSearchBar({ query, onChange, onClose }) {
   const { t } = useTranslation();
 
   useFocusEffect(
