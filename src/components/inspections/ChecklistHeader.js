@@ -6,10 +6,9 @@ import { ProgressBar, Text } from '../common';
 import { ResultBadge } from './ResultBadge';
 import { TurnScreenHeader } from './TurnScreenHeader';
 
-/** The title and progress of a draft. `rows` come from `buildChecklistRows`; `children` are icon buttons. */
-export function ChecklistHeader({ turn, kind, rows, children }) {
+/** The title and progress of a draft. `items` come from `buildChecklistItems`; `children` are icon buttons. */
+export function ChecklistHeader({ turn, kind, items, children }) {
   const { t } = useTranslation();
-  const items = rows.flatMap((row) => row.item ?? []);
   const progress = {
     doneCount: items.filter((item) => !item.isOpen).length,
     totalCount: items.length,

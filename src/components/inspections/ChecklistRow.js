@@ -9,8 +9,7 @@ import { ResultSelector } from './ResultSelector';
 
 function ItemHints({ item }) {
   const { t } = useTranslation();
-  const { previousFailureNote: note, photoRequired, hasMoveOutPhotos } = item;
-  const isPhotoMissing = item.isOpen && item.result !== 'unset';
+  const { previousFailureNote: note, photoRequired, isPhotoMissing, hasMoveOutPhotos } = item;
   return (
     <>
       {note !== null && (
@@ -52,7 +51,7 @@ function arePropsEqual(previous, next) {
   );
 }
 
-/** An editable item of `buildChecklistRows`. `editor` is the result of `useChecklistEditor`. */
+/** An editable item of `buildChecklistItems`. `editor` is the result of `useChecklistEditor`. */
 export const ChecklistRow = memo(function ChecklistRow({ item, editor, isHighlighted }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

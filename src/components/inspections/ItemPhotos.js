@@ -9,7 +9,7 @@ import { Icon, Touchable } from '../common';
 import { PermissionNotice } from '../photos/PermissionNotice';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
-import { buildPhotoActions } from './buildPhotoActions';
+import { buildResultPhotoActions } from './buildResultPhotoActions';
 import { RemovePhotoSheet } from './RemovePhotoSheet';
 
 function TileButton({ icon, label, tone = 'neutral', onPress }) {
@@ -39,7 +39,7 @@ export function ItemPhotos({ item }) {
   async function addPhotos(source) {
     const photoUris = await capturePhotos(source, { turnId, itemId: resultId });
     if (photoUris.length === 0) return;
-    const actions = buildPhotoActions({ turnId, resultId, photoUris });
+    const actions = buildResultPhotoActions({ turnId, resultId, photoUris });
     await sync.submitActions(actions).catch((error) => showToast(translateError(t, error)));
   }
 

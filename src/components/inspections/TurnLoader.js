@@ -1,4 +1,6 @@
+import { useSelector } from 'react-redux';
 import { useFullTurnState } from '../../hooks/useFullTurnState';
+import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
 import { MissingRecordScreen, Screen } from '../common';
 import { TurnLoadState } from '../turns/TurnLoadState';
 import { TurnScreenHeader } from './TurnScreenHeader';
@@ -9,7 +11,8 @@ import { TurnScreenHeader } from './TurnScreenHeader';
  */
 export function TurnLoader({ turnId, title, children }) {
   const { turnState, isLoading, hasFailed, retry } = useFullTurnState(turnId);
-  if (!turnState) return <MissingRecordScreen title={title} />;
+  const property = useSelector(selectPropertiesById)[turnState?.turn.propertyId];
+  if (!turnState || !property) return <MissingRecordScreen title={title} />;
   if (!isLoading && !hasFailed) return children(turnState);
   return (
     <Screen header={<TurnScreenHeader title={title} turn={turnState.turn} />}>

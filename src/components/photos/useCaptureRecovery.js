@@ -5,7 +5,7 @@ import { useServices, useSync } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
 import { recoverCapture } from '../../services/photos/recoverCapture';
-import { buildPhotoActions } from '../inspections/buildPhotoActions';
+import { buildResultPhotoActions } from '../inspections/buildResultPhotoActions';
 
 /** After the OS killed the app while the camera was open, returns to the same item with the photo, if one was taken. */
 export function useCaptureRecovery() {
@@ -33,7 +33,7 @@ export function useCaptureRecovery() {
     navigation.navigate('Inspection', { turnId, inspectionId, resultId: itemId });
     if (hasFailed) showToast(t('photos:recoveryFailure'));
     if (photoUris.length === 0) return;
-    await sync.submitActions(buildPhotoActions({ turnId, resultId: itemId, photoUris }));
+    await sync.submitActions(buildResultPhotoActions({ turnId, resultId: itemId, photoUris }));
   }
 
   const resumeCapture = useEffectEvent(async () => {

@@ -15,7 +15,7 @@ import { ReadOnlyChecklist } from '../../components/inspections/ReadOnlyChecklis
 import { TurnLoader } from '../../components/inspections/TurnLoader';
 import { TurnScreenHeader } from '../../components/inspections/TurnScreenHeader';
 import { useToast } from '../../hooks/useToast';
-import { buildChecklistRows, selectCanInspect } from '../../store/slices/inspectionSelectors';
+import { buildChecklistItems, selectCanInspect } from '../../store/slices/inspectionSelectors';
 import { selectMember, selectMembersById } from '../../store/slices/workspaceSelectors';
 
 /** Replaces the checklist with the report once the inspection is finished, on this phone or another. */
@@ -59,16 +59,16 @@ function DiscardedDraft({ turn, kind }) {
 function Inspection({ turnState, inspection, initialResultId }) {
   const { turn } = turnState;
   const canInspect = useSelector((state) => selectCanInspect(state, turn));
-  const rows = useMemo(() => buildChecklistRows(turnState, inspection), [turnState, inspection]);
+  const items = useMemo(() => buildChecklistItems(turnState, inspection), [turnState, inspection]);
   useReportRedirect(inspection);
 
   if (inspection.deleted) return <DiscardedDraft turn={turn} kind={inspection.kind} />;
-  if (!canInspect) return <ReadOnlyChecklist turn={turn} inspection={inspection} rows={rows} />;
+  if (!canInspect) return <ReadOnlyChecklist turn={turn} inspection={inspection} items={items} />;
   return (
     <EditableChecklist
       turn={turn}
       inspection={inspection}
-      rows={rows}
+      items={items}
       initialResultId={initialResultId}
     />
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createInspectionScenario } from '../../../dev/testing/createInspectionScenario';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { ResultSelector } from '../../components/inspections/ResultSelector';
 
 // Every render of a checklist row renders its selector, so the spy counts row renders.
@@ -29,8 +30,7 @@ async function renderDraft(items, { memberName = 'tech' } = {}) {
     return scenario.getTurnState().inspectionResults;
   }
 
-  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
-  return { ...scenario, ...app, params, getServerResults, pressButton };
+  return { ...scenario, ...app, params, getServerResults };
 }
 
 /** Changes the text without the blur that `userEvent` ends with. */
@@ -63,7 +63,7 @@ describe('results', () => {
   });
 
   it('passes only the open items of one area that need no photo', async () => {
-    const { pressButton, getServerResults } = await renderDraft([
+    const { getServerResults } = await renderDraft([
       FAILED_OVEN,
       SINK,
       { area: 'Kitchen', label: 'Fridge', photoRequired: true },
@@ -81,7 +81,7 @@ describe('results', () => {
   });
 
   it('steps through the open items and wraps around', async () => {
-    const { pressButton } = await renderDraft([OVEN, { label: 'Fridge', result: 'pass' }, SINK]);
+    await renderDraft([OVEN, { label: 'Fridge', result: 'pass' }, SINK]);
     AccessibilityInfo.announceForAccessibility.mockClear();
 
     for (let tapCount = 0; tapCount < 3; tapCount += 1)
@@ -97,7 +97,7 @@ describe('results', () => {
 
 describe('photos', () => {
   it('offers Finish once a photo-required item has its photo', async () => {
-    const { pressButton } = await renderDraft([{ ...OVEN, result: 'pass', photoRequired: true }]);
+    await renderDraft([{ ...OVEN, result: 'pass', photoRequired: true }]);
     expect(screen.queryByRole('button', { name: 'Finish inspection' })).toBeNull();
 
     await pressButton('Take photo: Oven');
@@ -106,7 +106,7 @@ describe('photos', () => {
   });
 
   it('adds several library photos to a passed item', async () => {
-    const { adapters, pressButton } = await renderDraft([{ ...OVEN, result: 'pass' }]);
+    const { adapters } = await renderDraft([{ ...OVEN, result: 'pass' }]);
     adapters.photoPicker.choosePhotos.mockResolvedValue({
       isDenied: false,
       photoUris: ['file:///a.jpg', 'file:///b.jpg'],
@@ -121,9 +121,7 @@ describe('photos', () => {
   });
 
   it('removes the chosen photo', async () => {
-    const { user, pressButton, syncNow, getTurnState } = await renderDraft([
-      { ...OVEN, photoCount: 2 },
-    ]);
+    const { user, syncNow, getTurnState } = await renderDraft([{ ...OVEN, photoCount: 2 }]);
 
     await pressButton('Remove a photo: Oven');
     await user.press(await screen.findByRole('radio', { name: 'Photo 1' }));
@@ -134,7 +132,7 @@ describe('photos', () => {
   });
 
   it('links to Settings when the camera permission is denied', async () => {
-    const { adapters, pressButton } = await renderDraft([FAILED_OVEN]);
+    const { adapters } = await renderDraft([FAILED_OVEN]);
     adapters.photoPicker.takePhoto.mockResolvedValue({ isDenied: true, photoUris: [] });
 
     await pressButton('Take photo: Oven');
@@ -175,7 +173,7 @@ describe('notes', () => {
   });
 
   it.each(['Back', 'Finish inspection'])('saves at once on %s', async (buttonName) => {
-    const { pressButton, getServerResults } = await renderDraft([FAILED_OVEN]);
+    const { getServerResults } = await renderDraft([FAILED_OVEN]);
 
     typeNote('Grease');
     await pressButton(buttonName);
@@ -184,7 +182,7 @@ describe('notes', () => {
   });
 
   it('does not finish while a note is too long to save', async () => {
-    const { pressButton, syncNow, getTurnState } = await renderDraft([FAILED_OVEN]);
+    const { syncNow, getTurnState } = await renderDraft([FAILED_OVEN]);
 
     typeNote('x'.repeat(2001));
     expect(screen.getByText('Use 2000 characters or fewer.')).toBeOnTheScreen();
@@ -197,7 +195,7 @@ describe('notes', () => {
 
 describe('closing a draft', () => {
   it('opens the report on Finish', async () => {
-    const { pressButton } = await renderDraft([FAILED_OVEN]);
+    await renderDraft([FAILED_OVEN]);
 
     await pressButton('Finish inspection');
 
@@ -205,7 +203,7 @@ describe('closing a draft', () => {
   });
 
   it('discards after a confirmation', async () => {
-    const { pressButton, syncNow, getTurnState } = await renderDraft([OVEN]);
+    const { syncNow, getTurnState } = await renderDraft([OVEN]);
 
     await pressButton('More options');
     await pressButton('Discard draft');
@@ -249,6 +247,14 @@ describe('read-only', () => {
     await renderDraft([OVEN], { memberName: 'regionalManager' });
 
     expectReadOnlyChecklist();
+  });
+
+  it('marks a passed item that still lacks its photo', async () => {
+    const item = { ...OVEN, result: 'pass', photoRequired: true };
+
+    await renderDraft([item], { memberName: 'regionalManager' });
+
+    expect(screen.getByText('Photo required')).toBeOnTheScreen();
   });
 
   it('removes the controls when the turn is cancelled', async () => {

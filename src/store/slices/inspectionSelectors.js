@@ -1,12 +1,10 @@
 import {
-  canBulkPass,
   canWorkOnTurn,
   compareUnits,
   createLatestResultLookup,
   excludeDeleted,
   getInspectionStatus,
   getMissingInput,
-  groupByArea,
   hasDraftInspection,
   isTurnClosed,
   listResultPhotos,
@@ -14,6 +12,7 @@ import {
   sortByOrder,
 } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
+import { matchesUnitQuery } from '../../services/turns/unitLabels';
 import { selectActiveTurnStates } from './turnSelectors';
 import { selectIsReadOnly, selectMember, selectTodayByPropertyId } from './workspaceSelectors';
 
@@ -51,14 +50,12 @@ export const selectInspectionQueue = createSelector(
 /**
  * Returns the rows of the Inspections tab: a header for each status, followed by its turns.
  * @param {ReturnType<typeof selectInspectionQueue>} queue
- * @param {{propertyId: string|null, query: string}} filter
+ * @param {{propertyId?: string|null, query?: string}} filter
  */
-export function buildQueueRows(queue, { propertyId, query }) {
-  const unitQuery = query.trim().toLowerCase();
+export function buildQueueRows(queue, { propertyId, query = '' }) {
   const matchingRows = queue.filter(
     ({ turnState: { turn } }) =>
-      (!propertyId || turn.propertyId === propertyId) &&
-      turn.unit.toLowerCase().includes(unitQuery),
+      (!propertyId || turn.propertyId === propertyId) && matchesUnitQuery(turn.unit, query),
   );
   return STATUS_ORDER.flatMap((status) => {
     const rows = matchingRows.filter((row) => row.status === status);
@@ -67,8 +64,8 @@ export function buildQueueRows(queue, { propertyId, query }) {
   });
 }
 
-/** Returns the rows of a checklist: for each area a `header`, its `item`s and, while it applies, a `bulkPass`. */
-export function buildChecklistRows(turnState, inspection) {
+/** Returns the results of an inspection, each with its photos and the hints that its row shows. */
+export function buildChecklistItems(turnState, inspection) {
   const findPreviousResult = createLatestResultLookup(turnState, inspection.kind);
   const findMoveOutResult = createLatestResultLookup(turnState, 'moveOut');
 
@@ -76,44 +73,24 @@ export function buildChecklistRows(turnState, inspection) {
     const previousResult = findPreviousResult(result);
     const hasFailedBefore = previousResult?.result === 'fail' && previousResult.id !== result.id;
     const moveOutResult = inspection.kind === 'final' && findMoveOutResult(result);
+    const missingInput = getMissingInput(turnState, result);
     return {
       id: result.id,
       turnId: result.turnId,
+      area: result.area,
+      order: result.order,
       label: result.label,
       result: result.result,
       note: result.note,
       photoRequired: result.photoRequired,
       photos: listResultPhotos(turnState, result),
-      isOpen: getMissingInput(turnState, result) !== null,
+      isOpen: missingInput !== null,
+      isPhotoMissing: missingInput === 'photo',
       previousFailureNote: hasFailedBefore ? previousResult.note : null,
       hasMoveOutPhotos:
         Boolean(moveOutResult) && listResultPhotos(turnState, moveOutResult).length > 0,
     };
   }
 
-  return groupByArea(listResults(turnState, inspection.id)).flatMap(({ area, items: results }) => {
-    const items = results.map(buildItem);
-    const doneCount = items.filter((item) => !item.isOpen).length;
-    const resultIds = results.filter(canBulkPass).map(({ id }) => id);
-    return [
-      { type: 'header', id: `header:${area}`, area, doneCount, totalCount: items.length },
-      ...items.map((item, index) => ({
-        type: 'item',
-        id: item.id,
-        item,
-        isFirst: index === 0,
-        isLast: index === items.length - 1,
-      })),
-      ...(resultIds.length > 0
-        ? [{ type: 'bulkPass', id: `bulkPass:${area}`, area, resultIds }]
-        : []),
-    ];
-  });
-}
-
-/** Returns the index of the first open item after the row `currentId`, wrapping around, or -1. */
-export function findNextOpenIndex(rows, currentId) {
-  const currentIndex = rows.findIndex((row) => row.id === currentId);
-  const nextIndex = rows.findIndex((row, index) => index > currentIndex && row.item?.isOpen);
-  return nextIndex === -1 ? rows.findIndex((row) => row.item?.isOpen) : nextIndex;
+  return listResults(turnState, inspection.id).map(buildItem);
 }

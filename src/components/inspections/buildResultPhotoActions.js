@@ -1,7 +1,7 @@
 import { createId } from '../../services/createId';
 
 /** Returns the actions that add the JPEG files `photoUris` to an inspection result. */
-export function buildPhotoActions({ turnId, resultId, photoUris }) {
+export function buildResultPhotoActions({ turnId, resultId, photoUris }) {
   return photoUris.map((photoUri) => ({
     type: 'addInspectionPhoto',
     args: { turnId, resultId, evidence: { id: createId(), type: 'photo' } },
