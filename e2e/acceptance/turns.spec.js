@@ -56,8 +56,7 @@ test('a turn goes from creation to ready across two devices', async ({ team, ope
   await pressButton(managerPage, 'Start turn');
 
   await pressButton(managerPage, 'Start work');
-  await pressButton(managerPage, 'Move to Punch');
-  await pressButton(managerPage, 'Move to Inspection');
+  await pressButton(managerPage, 'More options');
   await pressButton(managerPage, 'Mark ready');
   await pressButton(managerPage, /^1 punch item is open/);
 
@@ -66,6 +65,7 @@ test('a turn goes from creation to ready across two devices', async ({ team, ope
   await techPage.getByRole('checkbox', { name: 'Run the disposal' }).click();
   await expect(managerPage.getByRole('checkbox', { name: 'Run the disposal' })).toBeChecked();
 
+  await pressButton(managerPage, 'More options');
   await pressButton(managerPage, 'Mark ready');
   await pressButton(managerPage, 'Mark ready anyway');
 

@@ -36,7 +36,7 @@ export const DonePunchItemRow = memo(function DonePunchItemRow({ item, showsArea
       spokenDetails={[byline, reason, uploadStatus?.label]}
       accessibilityHint={t('punch:detailsHint')}
       trailing={thumbnail}
-      onPress={() => onPress(item)}
+      onPress={(event) => onPress(item, event)}
     >
       <Text variant="secondary" color="mutedText">
         {byline}

@@ -203,3 +203,14 @@ describe('a failure', () => {
     expect(evidence).toMatchObject([{ type: 'photo' }]);
   });
 });
+
+it('says that only the proof was saved when the turn is cancelled while the sheet is open', async () => {
+  const { syncNow } = await openEvidenceSheet();
+  await selectReason('notAccessible');
+  team.server.applyMutation(team.manager, 'cancelTurn', { turnId: turn.id });
+  await syncNow();
+
+  await pressButton('Mark done');
+
+  expect(await screen.findByText(/^Proof saved.*wasn't checked off/)).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, Text } from '../common';
+import { Badge, BadgeRow, IconButton, Text } from '../common';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { areRowPropsEqual, PunchRowLayout } from './PunchRowLayout';
 import { useReworkSource } from './useReworkSource';
@@ -10,7 +10,7 @@ import { useReworkSource } from './useReworkSource';
  * @param {object} props
  * @param {object} props.item
  * @param {boolean} [props.showsArea] For a list without area headings.
- * @param {(item: object) => void} props.onPress
+ * @param {(item: object, event: object) => void} props.onPress
  * @param {(item: object) => void} [props.onOpenMenu] Adds an options button.
  */
 export const OpenPunchItemRow = memo(function OpenPunchItemRow({
@@ -39,15 +39,18 @@ export const OpenPunchItemRow = memo(function OpenPunchItemRow({
       item={item}
       showsArea={showsArea}
       spokenDetails={[item.photoRequired && t('punch:photoRequired'), rework?.description]}
-      badge={badge}
+      badge={!rework && badge}
       trailing={menuButton}
       footer={reworkPhotos}
-      onPress={() => onPress(item)}
+      onPress={(event) => onPress(item, event)}
     >
       {rework && (
-        <Text variant="secondary" color="danger">
-          {rework.description}
-        </Text>
+        <>
+          <Text variant="secondary" color="danger">
+            {rework.description}
+          </Text>
+          {badge && <BadgeRow>{badge}</BadgeRow>}
+        </>
       )}
     </PunchRowLayout>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useToast } from '../../hooks/useToast';
@@ -14,7 +13,6 @@ export function PunchItemSheet({ turn, item, onAddEvidence, onRemove, onClose })
   const showToast = useToast();
   const byline = useByline(item.doneBy, item.doneAt);
   const { canWork, canReopen, canRemove } = usePunchAccess(turn);
-  const isFocused = useIsFocused();
 
   async function reopenItem() {
     const isSaved = await runAction('reopenPunchItem', { turnId: turn.id, itemId: item.id });
@@ -44,8 +42,6 @@ export function PunchItemSheet({ turn, item, onAddEvidence, onRemove, onClose })
     },
   ];
 
-  // A sheet renders above every screen, so it would cover the photo viewer that it opens.
-  if (!isFocused) return null;
   return (
     <MenuSheet
       overline={item.area}

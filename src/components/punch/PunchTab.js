@@ -1,7 +1,9 @@
-import { excludeDeleted, findRow, groupByArea } from '@keyturn/domain';
+import { excludeDeleted, findRow } from '@keyturn/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildAreaSections } from '../checklists/buildAreaSections';
 import { EmptyState, Notice, ScreenBody, SectionedList } from '../common';
+import { useDoubleTapDetector } from '../turns/useDoubleTapDetector';
 import { AddPunchItemSheet } from './AddPunchItemSheet';
 import { DonePunchItemRow } from './DonePunchItemRow';
 import { OpenPunchItemRow } from './OpenPunchItemRow';
@@ -13,17 +15,6 @@ import { usePunchAccess } from './usePunchAccess';
 import { usePunchCompletion } from './usePunchCompletion';
 import { usePunchNotice } from './usePunchNotice';
 
-function buildSections(t, punchItems) {
-  return groupByArea(punchItems).map(({ area, items }) => {
-    const doneCount = items.filter(({ done }) => done).length;
-    return {
-      title: area,
-      detail: t('common:progress', { doneCount, totalCount: items.length }),
-      items,
-    };
-  });
-}
-
 /** A turn's punch list by area. `primaryAction` is the main button of the action bar, or `null`. */
 export function PunchTab({ turnState, primaryAction }) {
   const { t } = useTranslation();
@@ -31,21 +22,31 @@ export function PunchTab({ turnState, primaryAction }) {
   const { canWork, canRemove } = usePunchAccess(turn);
   const notice = usePunchNotice(turn);
   const { completeItem, openEvidenceSheet, evidenceSheet } = usePunchCompletion();
+  const isSecondTap = useDoubleTapDetector();
   const [isAdding, setIsAdding] = useState(false);
   const [selectedItemId, setSelectedItemId] = useState(null);
   const [itemToRemove, setItemToRemove] = useState(null);
 
   const items = useMemo(() => excludeDeleted(turnState.punchItems), [turnState.punchItems]);
-  const sections = useMemo(() => buildSections(t, items), [t, items]);
+  const sections = useMemo(() => buildAreaSections(t, items, (item) => item.done), [t, items]);
   const selectedItem = findRow(items, selectedItemId);
   const selectItem = useCallback((item) => setSelectedItemId(item.id), []);
 
+  const handleItemPress = useCallback(
+    (item, event) => {
+      if (isSecondTap(item.id, event)) return;
+      if (canWork && !item.done) completeItem(item);
+      else selectItem(item);
+    },
+    [isSecondTap, canWork, completeItem, selectItem],
+  );
+
   function renderRow(item) {
-    if (item.done) return <DonePunchItemRow item={item} onPress={selectItem} />;
+    if (item.done) return <DonePunchItemRow item={item} onPress={handleItemPress} />;
     return (
       <OpenPunchItemRow
         item={item}
-        onPress={canWork ? completeItem : selectItem}
+        onPress={handleItemPress}
         onOpenMenu={canRemove ? selectItem : undefined}
       />
     );

@@ -96,6 +96,16 @@ describe('completing an item', () => {
     expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
   });
 
+  it('does not open the details of the item on the second tap of a double tap', async () => {
+    await renderTurn(team, team.tech, team.createTurn());
+
+    fireEvent.press(screen.getByText('Run the disposal'), { timeStamp: 1000 });
+    fireEvent.press(await screen.findByRole('checkbox', { checked: true }), { timeStamp: 1200 });
+
+    await screen.findByText('Run the disposal: done');
+    expect(screen.queryByText('Add photos')).toBeNull();
+  });
+
   it('gives a light haptic', async () => {
     await renderTurn(team, team.tech, team.createTurn());
 
@@ -117,13 +127,13 @@ describe('completing an item', () => {
     expect(listServerItems(turn)[0].done).toBe(false);
   });
 
-  it('queues one mutation for a double tap', async () => {
+  it('queues one mutation for a second tap during a slow save', async () => {
     const app = await renderTurn(team, team.tech, team.createTurn());
     team.server.setOnline(false);
     const row = screen.getByRole('checkbox', { name: 'Run the disposal' });
 
-    fireEvent.press(row);
-    fireEvent.press(row);
+    fireEvent.press(row, { timeStamp: 1000 });
+    fireEvent.press(row, { timeStamp: 2000 });
     await sendChanges(app);
 
     expect(screen.getByText('Offline – 1 change pending')).toBeOnTheScreen();

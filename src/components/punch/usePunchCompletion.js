@@ -23,7 +23,7 @@ export function usePunchCompletion() {
         setSheetItem(item);
         return;
       }
-      // A double tap would queue a second completion, and Undo would remove only that one.
+      // A tap during the save would queue a second completion, and Undo would remove only that one.
       if (savingItemIdRef.current === item.id) return;
       savingItemIdRef.current = item.id;
       await saveCompletion(item).catch((error) => showToast(translateError(t, error)));

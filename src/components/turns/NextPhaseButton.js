@@ -1,19 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { getAdjacentPhase } from '../../services/turns/phaseSteps';
 import { Button } from '../common';
+import { useDoubleTapDetector } from './useDoubleTapDetector';
 import { useStepPhase } from './useStepPhase';
 
 /** Moves an active turn one phase forward. The last step, to `ready`, is left to `onMarkReady`. */
 export function NextPhaseButton({ turn, onMarkReady }) {
   const { t } = useTranslation();
   const stepPhase = useStepPhase();
+  const isSecondTap = useDoubleTapDetector();
   const nextPhase = getAdjacentPhase(turn, 1);
   const isLastStep = nextPhase === 'ready';
+
+  function handlePress(event) {
+    if (isSecondTap(turn.id, event)) return;
+    if (isLastStep) onMarkReady();
+    else stepPhase(turn, nextPhase);
+  }
+
   return (
     <Button
       icon={isLastStep ? 'checkmark' : 'arrow-forward'}
       label={t(`turns:phase.moveTo.${nextPhase}`)}
-      onPress={isLastStep ? onMarkReady : () => stepPhase(turn, nextPhase)}
+      onPress={handlePress}
     />
   );
 }

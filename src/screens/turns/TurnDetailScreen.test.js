@@ -3,20 +3,16 @@ import {
   buildAssignmentArgs,
   buildChecklistItem,
 } from '@keyturn/domain/test/support/argumentBuilders';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderTurn } from '../../../dev/testing/punchSteps';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;
 beforeEach(() => {
   team = createTeam();
 });
-
-function renderTurn(turn, member = team.manager) {
-  return renderApp({ server: team.server, member, route: ['TurnDetail', { turnId: turn.id }] });
-}
 
 function getServerTurn(turn) {
   return team.server.workspace.getTurnState(turn.id).turn;
@@ -34,7 +30,7 @@ async function runCommand(name) {
 describe('Turn Detail', () => {
   it('moves the turn one phase forward', async () => {
     const turn = team.createTurn();
-    const { syncNow } = await renderTurn(turn, team.serviceManager);
+    const { syncNow } = await renderTurn(team, team.serviceManager, turn);
 
     await pressButton('Start work');
     await syncNow();
@@ -42,10 +38,21 @@ describe('Turn Detail', () => {
     expect(getServerTurn(turn).phase).toBe('inProgress');
   });
 
+  it('moves the turn only one phase on a double tap', async () => {
+    const turn = team.createTurn();
+    const { syncNow } = await renderTurn(team, team.serviceManager, turn);
+
+    fireEvent.press(screen.getByText('Start work'), { timeStamp: 1000 });
+    fireEvent.press(await screen.findByText('Move to Punch'), { timeStamp: 1200 });
+    await syncNow();
+
+    expect(screen.getByRole('button', { name: 'Move to Punch' })).toBeOnTheScreen();
+  });
+
   it('moves the turn one phase back', async () => {
     const turn = team.createTurn();
     applyToTurn(turn, 'setTurnPhase', { fromPhase: 'notStarted', toPhase: 'inProgress' });
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Step back to Not started');
     await syncNow();
@@ -54,14 +61,14 @@ describe('Turn Detail', () => {
   });
 
   it('offers a tech the inspection in place of the phase control', async () => {
-    await renderTurn(team.createTurn(), team.tech);
+    await renderTurn(team, team.tech, team.createTurn());
 
     expect(screen.getByRole('button', { name: /^Start inspection/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start work' })).toBeNull();
   });
 
   it('shows a regional manager the facts without any editing command', async () => {
-    await renderTurn(team.createTurn({ accessNote: 'Lockbox 4417' }), team.regionalManager);
+    await renderTurn(team, team.regionalManager, team.createTurn({ accessNote: 'Lockbox 4417' }));
 
     await pressButton('More options');
 
@@ -72,14 +79,14 @@ describe('Turn Detail', () => {
   it('has no phase control in a read-only workspace', async () => {
     team.server.updateWorkspace({ subscriptionState: 'lapsed' });
 
-    await renderTurn(team.createTurn());
+    await renderTurn(team, team.manager, team.createTurn());
 
     expect(screen.queryByRole('button', { name: 'Start work' })).toBeNull();
   });
 
   it('assigns a tech', async () => {
     const turn = team.createTurn({ techId: null });
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Assign a tech');
     await selectOption('Luis Ortega, No active turns');
@@ -90,7 +97,7 @@ describe('Turn Detail', () => {
 
   it('cancels the turn after a confirmation', async () => {
     const turn = team.createTurn();
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Cancel turn');
     await pressButton('Cancel turn');
@@ -100,7 +107,7 @@ describe('Turn Detail', () => {
   });
 
   it('does not let a service manager cancel', async () => {
-    await renderTurn(team.createTurn(), team.serviceManager);
+    await renderTurn(team, team.serviceManager, team.createTurn());
 
     await pressButton('More options');
 
@@ -108,7 +115,7 @@ describe('Turn Detail', () => {
   });
 
   it('says so when the member loses access to the turn', async () => {
-    const { syncNow } = await renderTurn(team.createTurn(), team.tech);
+    const { syncNow } = await renderTurn(team, team.tech, team.createTurn());
 
     team.server.updateMember(team.tech, { propertyIds: [] });
     await syncNow();
@@ -130,7 +137,7 @@ describe('the ready gate', () => {
   }
 
   it('counts the open punch items and names their area', async () => {
-    await renderTurn(team.createTurn());
+    await renderTurn(team, team.manager, team.createTurn());
 
     await runCommand('Mark ready');
 
@@ -142,7 +149,7 @@ describe('the ready gate', () => {
   it('links an incomplete vendor to the Vendors tab', async () => {
     const turn = team.createTurn();
     applyToTurn(turn, 'assignVendor', buildAssignmentArgs({ vendorId: team.vendor.id }));
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await pressButton("Paint isn't completed, Brightline Painting · Not contacted");
@@ -153,7 +160,7 @@ describe('the ready gate', () => {
   it('links a failed inspection item to its re-check', async () => {
     const turn = team.createTurn();
     finishInspection(turn, 'fail');
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     await pressButton('Mark ready');
     await pressButton('1 inspection item failed, Tub caulk is sealed');
@@ -164,7 +171,7 @@ describe('the ready gate', () => {
   it('links a draft inspection to its checklist', async () => {
     const turn = team.createTurn({ punchItems: [] });
     startInspection(turn);
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     await pressButton('Mark ready');
     await pressButton('Go to the inspection');
@@ -174,7 +181,7 @@ describe('the ready gate', () => {
 
   it('asks before it closes a turn that has no final inspection', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await syncNow();
@@ -185,7 +192,7 @@ describe('the ready gate', () => {
 
   it('takes a turn through all remaining phases at once', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await pressButton('Mark ready anyway');
@@ -197,7 +204,7 @@ describe('the ready gate', () => {
   it('shows the success sheet at once after a passed inspection', async () => {
     const turn = team.createTurn({ punchItems: [] });
     finishInspection(turn, 'pass');
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     await pressButton('Mark ready');
 
@@ -213,14 +220,14 @@ describe('a closed turn', () => {
   });
 
   it('is read-only', async () => {
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     expect(screen.getByText('Read-only')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Start work|Move to|Mark ready/ })).toBeNull();
   });
 
   it('can be restored by the property manager', async () => {
-    const { syncNow } = await renderTurn(turn);
+    const { syncNow } = await renderTurn(team, team.manager, turn);
 
     await runCommand('Restore turn');
     await pressButton('Restore turn');
@@ -231,7 +238,7 @@ describe('a closed turn', () => {
 
   it('warns before a restore that duplicates an active turn', async () => {
     team.createTurn({ unit: turn.unit });
-    await renderTurn(turn);
+    await renderTurn(team, team.manager, turn);
 
     await runCommand('Restore turn');
 
@@ -259,14 +266,14 @@ describe('a closed turn', () => {
     it('loads its rows when it opens', async () => {
       isTurnAvailable = true;
 
-      await renderTurn(turn);
+      await renderTurn(team, team.manager, turn);
 
       expect(await screen.findByText('Run the disposal')).toBeOnTheScreen();
     });
 
     it('loads its rows on a retry after a failure', async () => {
       isTurnAvailable = false;
-      await renderTurn(turn);
+      await renderTurn(team, team.manager, turn);
 
       isTurnAvailable = true;
       await pressButton('Try again');
@@ -276,7 +283,7 @@ describe('a closed turn', () => {
 
     it('loads its rows when the connection returns', async () => {
       isTurnAvailable = false;
-      const { syncNow } = await renderTurn(turn);
+      const { syncNow } = await renderTurn(team, team.manager, turn);
       team.server.setOnline(false);
       await syncNow();
       await screen.findByText(/It will load when you're back online/);

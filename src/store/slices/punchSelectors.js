@@ -10,6 +10,10 @@ export function areRowListsEqual(rows, otherRows) {
   );
 }
 
+export function selectIsItemDone(state, { turnId, id }) {
+  return Boolean(findRow(selectTurnState(state, turnId)?.punchItems ?? [], id)?.done);
+}
+
 /** Returns the evidence of a punch item, oldest first. */
 export function selectItemEvidence(state, { turnId, id }) {
   const turnState = selectTurnState(state, turnId);
