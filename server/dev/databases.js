@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { createDatabase } from '../src/database/createDatabase.js';
 import { DEV_ENVIRONMENT } from './environment.js';
 
@@ -8,8 +9,12 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
+/** Knex does not log here, because the caller reports a failed connection. */
 async function runOnMaintenanceDatabase(operation) {
-  const database = createDatabase({ databaseUrl: getDatabaseUrl('postgres') });
+  const database = createDatabase(
+    { databaseUrl: getDatabaseUrl('postgres') },
+    pino({ enabled: false }),
+  );
   try {
     return await operation(database);
   } finally {

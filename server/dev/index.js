@@ -11,8 +11,9 @@ try {
     databaseName: databaseUrl.pathname.slice(1) || 'keyturn_dev',
   });
   await seedDemoWorkspace(server.services);
-  console.log(`API: ${server.url}`);
-  console.log(`Mail inbox: ${server.url}/dev/inbox`);
+  const { publicUrl } = server.services.config;
+  console.log(`API: ${publicUrl}`);
+  console.log(`Mail inbox: ${publicUrl}/dev/inbox`);
 } catch (error) {
   if (!CONNECTION_ERROR_CODES.includes(error.code)) throw error;
   console.error(
