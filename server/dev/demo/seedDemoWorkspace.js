@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { DAY_MS, TEMPLATE_KINDS } from '@keyturn/domain';
 import { signUp } from '../../src/auth/signUp.js';
+import { markEmailVerified } from '../../src/auth/users.js';
 import { addMilliseconds } from '../../src/clock.js';
 import { flagStallsJob } from '../../src/stalls/flagStallsJob.js';
 import { insertMember } from '../insertMember.js';
@@ -36,6 +37,7 @@ async function createWorkspace(services) {
     password,
     workspaceName: 'Northgate Living',
   });
+  await markEmailVerified(services.database, priya.userId, services.clock.getNow());
   const propertyIds = assignIds(PROPERTIES);
   const vendorIds = assignIds(VENDORS);
   await createRecorder(services).recordActions(priya, SETUP_DAY, [

@@ -1,19 +1,17 @@
-import supertest from 'supertest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { seedDemoWorkspace } from '../../dev/demo/seedDemoWorkspace.js';
+import { getOutcome, postAnonymously, receiveCode, signIn } from '../support/accounts.js';
 import { createApiClient } from '../support/createApiClient.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const SEED_TIMEOUT_MS = 180_000;
+const MANAGER_EMAIL = 'priya@example.com';
+const DEMO_PASSWORD = 'keyturn-demo';
 
 const server = useTestServer();
 
 async function pullAsManager() {
-  const credentials = { email: 'priya@example.com', password: 'keyturn-demo' };
-  const { body: session } = await supertest(server.url)
-    .post('/auth/login')
-    .send(credentials)
-    .expect(200);
+  const { body: session } = await signIn(server, MANAGER_EMAIL, DEMO_PASSWORD).expect(200);
   const { changes } = await createApiClient(server, session).pullChanges();
   return changes;
 }
@@ -35,6 +33,14 @@ describe('seedDemoWorkspace', () => {
     expect(new Set(members.map(({ role }) => role))).toEqual(
       new Set(['PM', 'SM', 'RM', 'Tech', 'Vendor']),
     );
+  });
+
+  it("keeps the PM's password after a sign-in by code", async () => {
+    const code = await receiveCode(server, MANAGER_EMAIL);
+
+    await postAnonymously(server, '/auth/code/verify', { email: MANAGER_EMAIL, code }).expect(200);
+
+    expect(getOutcome(await signIn(server, MANAGER_EMAIL, DEMO_PASSWORD))).toBe('200');
   });
 
   it('adds nothing when it runs again', async () => {

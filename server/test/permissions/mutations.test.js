@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MUTATION_TYPES, ROLES } from '@keyturn/domain';
 import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
