@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, Sheet } from '../components/common';
@@ -10,14 +10,25 @@ function formatCalendarDate(date) {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
+/** Opens the dialog once. The library's component would reset the selected day on each render. */
 function AndroidDatePicker({ value, onSelect, onClose }) {
-  return (
-    <DateTimePicker
-      value={dayjs(value).toDate()}
-      onValueChange={(_event, date) => onSelect(formatCalendarDate(date))}
-      onDismiss={onClose}
-    />
-  );
+  const [initialDate] = useState(() => dayjs(value).toDate());
+  const handleSelect = useEffectEvent(onSelect);
+  const handleClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: initialDate,
+      onValueChange: (_event, date) => handleSelect(formatCalendarDate(date)),
+      onDismiss: () => handleClose(),
+      onError: () => handleClose(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, [initialDate]);
+
+  return null;
 }
 
 function IosDatePicker({ title, value, onSelect, onClose }) {

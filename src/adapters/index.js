@@ -8,6 +8,7 @@ import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
+import { setSystemTheme } from './setSystemTheme';
 
 /** The phone's implementation of everything that `createApp` receives, apart from `apiUrl`. */
 export const nativeAdapters = {
@@ -21,4 +22,5 @@ export const nativeAdapters = {
   photoPicker,
   printer,
   secureStore,
+  setSystemTheme,
 };

@@ -8,17 +8,19 @@ const DENIED_RESULT = { isDenied: true, photoUris: [] };
 
 /** Re-encodes every photo, because iOS library photos can be HEIC, which the server cannot decode. */
 async function encodeJpeg({ uri }) {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  // The decoded size has the EXIF orientation applied.
+  const original = await context.renderAsync();
   const scale = Math.min(1, LONG_EDGE / Math.max(original.width, original.height));
-  const resized = await ImageManipulator.manipulate(uri)
+  const resized = await context
     .resize({
       width: Math.round(original.width * scale),
       height: Math.round(original.height * scale),
     })
     .renderAsync();
   const file = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  original.release();
-  resized.release();
+  // Each holds a native bitmap, of up to 200 MB, until it is released or garbage-collected.
+  for (const sharedObject of [resized, original, context]) sharedObject.release();
   return file.uri;
 }
 

@@ -12,6 +12,7 @@ jest.mock('expo-image-manipulator', () => ({
 function createImageContext({ width, height }) {
   return {
     resize: createImageContext,
+    release: jest.fn(),
     renderAsync: async () => ({
       width,
       height,
@@ -33,6 +34,16 @@ it.each([
   ImageManipulator.manipulate.mockReturnValue(createImageContext(size));
 
   expect(await photoPicker.choosePhotos()).toEqual({ isDenied: false, photoUris: [expectedUri] });
+});
+
+it('releases the bitmap of an encoded photo', async () => {
+  const context = createImageContext({ width: 8064, height: 6048 });
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'photo.jpg' }] });
+  ImageManipulator.manipulate.mockReturnValue(context);
+
+  await photoPicker.takePhoto();
+
+  expect(context.release).toHaveBeenCalledTimes(1);
 });
 
 it('returns no photos when the user cancels', async () => {
