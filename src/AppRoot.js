@@ -12,25 +12,35 @@ import { selectPreferences } from './store/slices/preferencesSlice';
 import { ThemeProvider } from './theme';
 import { useAppFonts } from './theme/useAppFonts';
 
-/** Runs the services while mounted, so that the error boundary's restart reopens the database. */
+/**
+ * Runs the services while mounted, so that a restart reopens the database. Screens wait for the
+ * start, because the store still holds the state from before the restart.
+ */
 function RunningApp() {
   const services = useServices();
   const hasFonts = useAppFonts();
+  const [isStarted, setIsStarted] = useState(false);
   const [startError, setStartError] = useState(null);
 
   useEffect(() => {
-    services.start().catch(setStartError);
+    services.start().then(() => setIsStarted(true), setStartError);
     return () => {
       services.stop();
     };
   }, [services]);
 
   if (startError) throw startError;
-  return <SheetHost>{hasFonts && <RootNavigator />}</SheetHost>;
+  return <SheetHost>{isStarted && hasFonts && <RootNavigator />}</SheetHost>;
 }
 
 function PreferenceProviders({ children }) {
   const { theme, language } = useSelector(selectPreferences);
+  const { setSystemTheme } = useServices();
+
+  useEffect(() => {
+    setSystemTheme(theme);
+  }, [setSystemTheme, theme]);
+
   return (
     <ThemeProvider preference={theme}>
       <LanguageProvider preference={language}>{children}</LanguageProvider>

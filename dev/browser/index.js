@@ -6,6 +6,10 @@ import { photoFiles } from './photoFiles';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 
+function setSystemTheme(preference) {
+  document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
+}
+
 /** Stand-ins for the native modules that a browser lacks, and the adapters that work unchanged. */
 export const browserAdapters = {
   databaseDriver,
@@ -16,4 +20,5 @@ export const browserAdapters = {
   photoPicker,
   printer,
   secureStore,
+  setSystemTheme,
 };

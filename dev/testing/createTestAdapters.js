@@ -43,5 +43,6 @@ export function createTestAdapters(server) {
       encodePhoto: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
     },
     secureStore: createMemorySecureStore(),
+    setSystemTheme: jest.fn(),
   };
 }

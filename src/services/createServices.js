@@ -15,20 +15,22 @@ const CLOCK_INTERVAL_MS = 60_000;
 
 const clock = { getNow: () => new Date().toISOString() };
 
-function watchDevice({ apiUrl, store, sessionManager }) {
+function watchDevice({ store, sessionManager }) {
   const updateClock = () => store.dispatch(clockTicked(clock.getNow()));
+  // The store outlives a restart, which Android does when it recreates the activity.
+  updateClock();
   const clockInterval = setInterval(updateClock, CLOCK_INTERVAL_MS);
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    // iOS reports `inactive` while a system prompt or Control Center covers the running app.
+    if (appState === 'inactive') return;
     updateClock();
     sessionManager.getSync()?.setForeground(appState === 'active');
   });
 
-  // By default NetInfo probes a third party's address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-  });
+  // Turns off NetInfo's probe of a third party's address: the sync cycle measures reachability.
+  // `configure` removes every listener, so it comes first.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     sessionManager.getSync()?.setConnected(isConnected !== false);
   });
@@ -42,7 +44,7 @@ function watchDevice({ apiUrl, store, sessionManager }) {
 
 /** Builds the app's long-lived objects from the adapters of `createApp`. Screens get them from `useServices`. */
 export function createServices(adapters) {
-  const { apiUrl, secureStore, databaseDriver, photoFiles } = adapters;
+  const { secureStore, databaseDriver, photoFiles } = adapters;
   const store = createStore();
   const sendPublicRequest = createHttpClient(adapters);
   const sessionManager = createSessionManager({
@@ -66,7 +68,7 @@ export function createServices(adapters) {
     store.dispatch(preferencesChanged(await loadPreferences()));
     cleanupFunctions = [
       subscribeToSelector(store, selectPreferences, savePreferences),
-      watchDevice({ apiUrl, store, sessionManager }),
+      watchDevice({ store, sessionManager }),
       watchInviteLinks((token) => store.dispatch(inviteTokenChanged(token))),
     ];
     await sessionManager.restoreSession();
