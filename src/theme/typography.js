@@ -26,3 +26,4 @@ export const TYPOGRAPHY = {
 };
 
 export const MAX_FONT_SCALE = 2;
+export const MAX_PINNED_FONT_SCALE = 1.4;

@@ -6,6 +6,7 @@ import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 import { useTheme } from '../../theme';
 import { ScreenBody } from './ScreenBody';
 import { SyncBanner } from './SyncBanner';
+import { PinnedFontScale } from './Text';
 
 /**
  * Safe areas, keyboard avoidance, the header and the sync banner.
@@ -23,15 +24,17 @@ export function ScreenFrame({ header, surface = 'background', children }) {
         { backgroundColor: colors[surface], paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View
-        style={[
-          Boolean(header) && styles.header,
-          { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.border },
-        ]}
-      >
-        {header}
-      </View>
-      {isSignedIn && <SyncBanner />}
+      <PinnedFontScale>
+        <View
+          style={[
+            Boolean(header) && styles.header,
+            { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.border },
+          ]}
+        >
+          {header}
+        </View>
+        {isSignedIn && <SyncBanner />}
+      </PinnedFontScale>
       {children}
     </KeyboardAvoidingView>
   );

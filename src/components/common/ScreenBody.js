@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, TAP_SIZE, useTheme } from '../../theme';
 import { ButtonRow } from './ButtonRow';
+import { PinnedFontScale } from './Text';
 import { Toast } from './Toast';
 
 /** `true` for content with a tab bar below it, which already clears the home indicator. */
@@ -41,7 +42,7 @@ export function ScreenBody({ actions, floatingAction, children }) {
         </BottomPaddingContext>
         <View style={[styles.overlay, { bottom: overlayBottom }]}>
           {isFocused && <Toast />}
-          {floatingAction}
+          <PinnedFontScale>{floatingAction}</PinnedFontScale>
         </View>
       </View>
       {Boolean(actions) && (
@@ -55,7 +56,7 @@ export function ScreenBody({ actions, floatingAction, children }) {
             },
           ]}
         >
-          {actions}
+          <PinnedFontScale>{actions}</PinnedFontScale>
         </ButtonRow>
       )}
     </>

@@ -7,8 +7,6 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HEADER_FONT_SCALE = 1.4;
-
 /**
  * @param {object} props
  * @param {string} props.title
@@ -22,12 +20,7 @@ export function ScreenHeader({ title, subtitle, isRoot = false, onSubtitlePress,
   const navigation = useNavigation();
   const titles = (
     <>
-      <Text
-        role="heading"
-        variant={isRoot ? 'title' : 'heading'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={HEADER_FONT_SCALE}
-      >
+      <Text role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={1}>
         {title}
       </Text>
       {Boolean(subtitle) && (
@@ -36,7 +29,7 @@ export function ScreenHeader({ title, subtitle, isRoot = false, onSubtitlePress,
             variant="secondary"
             color="mutedText"
             numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+
             style={styles.subtitle}
           >
             {subtitle}
@@ -48,7 +41,7 @@ export function ScreenHeader({ title, subtitle, isRoot = false, onSubtitlePress,
   );
 
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader]}>
+    <View style={[styles.header, isRoot && styles.rootHeader, !children && styles.withoutButtons]}>
       {!isRoot && (
         <IconButton
           icon="chevron-back"
@@ -77,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   rootHeader: { paddingLeft: SPACING.gutter },
+  withoutButtons: { paddingRight: SPACING.gutter },
   titles: { flex: 1, justifyContent: 'center' },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   subtitle: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -20,6 +20,7 @@ import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
+const CLOSED_INDEX = -1;
 
 function useAndroidBackButton(onPress) {
   const handlePress = useEffectEvent(onPress);
@@ -63,6 +64,8 @@ function OpenSheet({
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const isCovered = useIsSheetCovered();
+  // The second tap of a double tap lands on the backdrop while the sheet is opening.
+  const [isOpening, setIsOpening] = useState(false);
   useAndroidBackButton(onClose);
   // Runs before the portal mounts the content, so a field with `autoFocus` keeps its keyboard.
   useEffect(() => Keyboard.dismiss(), []);
@@ -85,6 +88,7 @@ function OpenSheet({
           role="button"
           aria-label={t('common:close')}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+          disabled={isOpening}
           onPress={onClose}
         />
         <View
@@ -99,6 +103,8 @@ function OpenSheet({
           enableContentPanningGesture={false}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onAnimate={(fromIndex) => setIsOpening(fromIndex === CLOSED_INDEX)}
+          onChange={() => setIsOpening(false)}
           onClose={onClose}
         >
           <BottomSheetView style={{ maxHeight, paddingBottom }}>

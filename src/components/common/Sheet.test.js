@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform, ScrollView, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -29,6 +30,31 @@ function pressBackButton() {
 }
 
 beforeEach(() => setKeyboardState({ isVisible: false }));
+
+describe('a backdrop press', () => {
+  function emitSheetEvent(...eventArguments) {
+    fireEvent(screen.UNSAFE_getByType(BottomSheet.type), ...eventArguments);
+  }
+
+  it('is ignored while the sheet is opening', async () => {
+    await openFormSheet();
+    emitSheetEvent('animate', -1, 0);
+
+    await pressButton('Close');
+
+    expect(querySheetTitle()).toBeOnTheScreen();
+  });
+
+  it('closes the sheet once it is open', async () => {
+    await openFormSheet();
+    emitSheetEvent('animate', -1, 0);
+    emitSheetEvent('change', 0);
+
+    await pressButton('Close');
+
+    expect(querySheetTitle()).toBeNull();
+  });
+});
 
 describe("Android's back button", () => {
   it('closes the sheet', async () => {

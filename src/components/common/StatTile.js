@@ -4,6 +4,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Three tiles share a row, in which larger text would break inside words. */
+const MAX_TILE_FONT_SCALE = 1.4;
+
 /** A tappable tinted figure. Passing `isSelected` makes it a toggle. */
 export function StatTile({ value, label, icon, tone, isSelected, onPress }) {
   const { tint, text } = useTheme().tones[tone];
@@ -16,12 +19,17 @@ export function StatTile({ value, label, icon, tone, isSelected, onPress }) {
       onPress={onPress}
     >
       <View style={styles.valueRow}>
-        <Text variant="title" color={tone} maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
           {value}
         </Text>
         <Icon name={icon} size={20} color={tone} />
       </View>
-      <Text variant="secondaryStrong" color={tone}>
+      <Text
+        variant="secondaryStrong"
+        color={tone}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -41,5 +49,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.card,
   },
+  label: { marginRight: -SPACING.small },
   valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  // With `flexShrink` too, Yoga would ignore `flexBasis`, and the badge would never wrap on a phone.
+  titles: { flexGrow: 1, flexBasis: 124 },
 });
