@@ -10,6 +10,8 @@ import {
 import { expect, test } from '../support/test.js';
 import { pressButton } from '../support/userActions.js';
 
+/** Just above the report's 900 pixels, because the browser resizes photos slowly, in JavaScript. */
+const PHOTO_LONG_EDGE = 960;
 const LONG_NOTE =
   'Water has lifted the finish along the back edge and the board beneath it is soft. Replace the panel, seal the joint and check the supply line again after a day. '.repeat(
     12,
@@ -34,7 +36,7 @@ test('a report with 40 photos builds offline, with no split photo or blank page,
     await selectResult(page, 'Fail', label);
     await page.getByLabel(`Note: ${label}`, { exact: true }).fill(LONG_NOTE);
     const numbers = Array.from({ length: 10 }, (_value, offset) => 10 * index + offset + 1);
-    await pickPhotos(page, `Choose from library: ${label}`, numbers);
+    await pickPhotos(page, `Choose from library: ${label}`, numbers, PHOTO_LONG_EDGE);
     await expect(page.getByRole('button', { name: 'Open photo' })).toHaveCount(10 * (index + 1), {
       timeout: 90_000,
     });
@@ -59,6 +61,7 @@ test('a report with 40 photos builds offline, with no split photo or blank page,
   // A photo that is split is drawn on both pages, and would count twice.
   expect(pageImages.flat().length).toBe(40);
   await expect(reportPage.getByRole('img')).toHaveCount(40);
+  expect(Math.max(...pageImages.flat().map(({ width }) => width))).toBe(900);
   expect(blankPages).toEqual([]);
   expect(bytes.length).toBeLessThan(8_000_000);
 });

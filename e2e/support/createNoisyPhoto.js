@@ -1,7 +1,11 @@
 /** Runs in the page. Layers noise at several scales, so that the JPEG compresses like a camera's. */
-function drawPhoto({ width, height, number }) {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+function drawPhoto({ width, height, outputScale, number }) {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: width * outputScale,
+    height: height * outputScale,
+  });
   const context = canvas.getContext('2d');
+  context.scale(outputScale, outputScale);
   context.fillStyle = `hsl(${20 + ((number * 47) % 200)} 22% 72%)`;
   context.fillRect(0, 0, width, height);
   context.fillStyle = 'sienna';
@@ -31,9 +35,10 @@ function drawPhoto({ width, height, number }) {
 }
 
 /** Returns a Playwright file payload of a photo that shows `number`. Every third one is a portrait. */
-export async function createNoisyPhoto(page, number) {
+export async function createNoisyPhoto(page, number, longEdge = 1600) {
   const [width, height] = number % 3 === 0 ? [1200, 1600] : [1600, 1200];
-  const base64 = await page.evaluate(drawPhoto, { width, height, number });
+  const outputScale = longEdge / Math.max(width, height);
+  const base64 = await page.evaluate(drawPhoto, { width, height, outputScale, number });
   return {
     name: `photo-${number}.jpg`,
     mimeType: 'image/jpeg',

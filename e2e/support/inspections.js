@@ -34,8 +34,10 @@ export function openInspectionsTab(page) {
 }
 
 /** Presses a button that opens the camera or the library, and hands it a photo for each of `numbers`. */
-export async function pickPhotos(page, buttonName, numbers) {
-  const files = await Promise.all(numbers.map((number) => createNoisyPhoto(page, number)));
+export async function pickPhotos(page, buttonName, numbers, longEdge) {
+  const files = await Promise.all(
+    numbers.map((number) => createNoisyPhoto(page, number, longEdge)),
+  );
   await chooseFiles(page, buttonName, files);
 }
 
