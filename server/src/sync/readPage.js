@@ -8,14 +8,21 @@ const SUMMARIES_PER_FULL_TURN = 40;
 const changedRowColumns = ['workspaces', 'members', 'invites', 'templateItems', 'vendors'].map(
   (collection) => selectCollection(collection, 'version > $version'),
 );
-const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) => {
+
+const IN_FULL_TURNS = 'turn_id = any(array(select id from page where not is_summary))';
+const CHILD_ROW_CONDITIONS = {
   // The assignments of a summary decide whether a Vendor sees it.
-  const exception = collection === 'vendorAssignments' ? 'or $vendorId is not null' : '';
-  return selectCollection(
+  vendorAssignments:
+    'turn_id = any(array(select id from page where not is_summary or $vendorId is not null))',
+  activityEntries: `${IN_FULL_TURNS}
+    and ($vendorId is null or type = 'dateChanged' or type like 'vendor%')`,
+};
+const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
+  selectCollection(
     collection,
-    `turn_id = any(array(select id from page where not is_summary ${exception}))`,
-  );
-});
+    CHILD_ROW_CONDITIONS[collection] ?? `${IN_FULL_TURNS} and $vendorId is null`,
+  ),
+);
 
 // A notification outlives the scope that it was sent in, and holds no property id or vendor id.
 const NOTIFICATION_CONDITION = `
@@ -32,7 +39,7 @@ const NOTIFICATION_CONDITION = `
   ))`;
 
 // One statement, so that the rows and the head commit come from one snapshot. The role conditions
-// on turns only skip rows early; the domain's visibility functions decide what is sent.
+// on turns and their rows only skip work; the domain's visibility functions decide what is sent.
 const READ_PAGE_SQL = `
   with head as (
     select version, commit_id from workspace_versions where workspace_id = $workspaceId
