@@ -4,8 +4,9 @@ import {
   createWorkspace,
   TEST_PASSWORD,
 } from '../../server/test/support/workspaces.js';
-import { fillFields, openSettings, pressButton, readCode } from '../support/accounts.js';
+import { openSettings, readCode } from '../support/accounts.js';
 import { expect, test } from '../support/test.js';
+import { fillFields, pressButton } from '../support/userActions.js';
 
 const DARK_SURFACES = ['rgb(17, 17, 19)', 'rgb(29, 29, 32)'];
 

@@ -5,15 +5,14 @@ import {
   TEST_PASSWORD,
 } from '../../server/test/support/workspaces.js';
 import {
-  fillFields,
   launchWithInvite,
   openSettings,
-  pressButton,
   readInviteUrl,
   sendInvite,
   setSubscriptionState,
 } from '../support/accounts.js';
 import { expect, test } from '../support/test.js';
+import { fillFields, pressButton } from '../support/userActions.js';
 
 async function openRemovalSheet(page, rowName) {
   await openSettings(page, /^Team/);

@@ -1,25 +1,18 @@
 import { buildPropertyArgs } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { addMember, createWorkspace } from '../../server/test/support/workspaces.js';
 import {
-  fillFields,
   launchWithInvite,
   openSettings,
-  pressButton,
   sendInvite,
   setSubscriptionState,
 } from '../support/accounts.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
+import { closeSheet, fillFields, pressButton } from '../support/userActions.js';
 
 async function captureWithText(page, text, name) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
   await captureScreen(page, name);
-}
-
-function closeSheet(page) {
-  return page
-    .getByRole('button', { name: 'Close', exact: true })
-    .click({ position: { x: 10, y: 10 } });
 }
 
 test('sign-in and sign-up', async ({ openDevice }) => {
@@ -64,7 +57,7 @@ test('invite links', async ({ server, team, openDevice }) => {
   await captureWithText(page, 'Add your name', 'auth/invite-new-user');
   await team.manager.request.delete(`/invites/${invite.id}`);
   await page.reload();
-  await captureWithText(page, 'was withdrawn', 'auth/invite-revoked');
+  await captureWithText(page, 'was revoked', 'auth/invite-revoked');
 });
 
 test('settings and account', async ({ server, team, openDevice }) => {
@@ -148,6 +141,16 @@ test('team', async ({ server, team, openDevice }) => {
   await page.getByRole('radio', { name: /^Vendor/ }).click();
   await page.context().setOffline(true);
   await captureWithText(page, 'Team changes need', 'team/invite-vendor-offline');
+});
+
+test('read-only team', async ({ team, openDevice }) => {
+  await setSubscriptionState(team.manager, 'lapsed');
+  const page = await openDevice(team.manager);
+  await openSettings(page, /^Team/);
+  await pressButton(page, /^Marcus Bell/);
+  await captureWithText(page, 'Make property manager', 'team/member-menu-read-only');
+  await pressButton(page, 'Make property manager');
+  await captureWithText(page, 'Change role', 'team/promote');
 });
 
 test('subscription', async ({ server, team, openDevice }) => {

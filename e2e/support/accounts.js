@@ -1,13 +1,4 @@
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Fills the fields of the top screen or sheet. @param {Record<string, string>} textsByLabel */
-export async function fillFields(page, textsByLabel) {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
+import { pressButton } from './userActions.js';
 
 /** Opens the Settings tab and, with `rowName`, presses that row. */
 export async function openSettings(page, rowName) {
