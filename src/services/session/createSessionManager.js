@@ -10,6 +10,7 @@ import { ApiError } from '../api/ApiError';
 import { refreshSession, revokeSession } from '../api/authApi';
 import { createSerialQueue } from '../createSerialQueue';
 import { getDatabaseName } from '../database/openMemberDatabase';
+import { deleteCommentDrafts } from '../turns/commentDraftStorage';
 import { createActiveMember } from './createActiveMember';
 import { createSessionStorage } from './createSessionStorage';
 
@@ -33,6 +34,7 @@ export function createSessionManager({ secureStore, ...options }) {
   async function deleteMemberData(memberId) {
     await databaseDriver.deleteDatabase(getDatabaseName(memberId));
     await photoFiles.deleteDirectory(memberId);
+    await deleteCommentDrafts(memberId);
     // Downloaded photos share one cache, which cannot be cleared by member.
     await Image.clearDiskCache();
     await storage.deleteProfile(memberId);
