@@ -1,8 +1,8 @@
-import { createWorkspace } from '../../server/test/support/workspaces.js';
+import { createWorkspace, TEST_PASSWORD } from '../../server/test/support/workspaces.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createPortfolio } from '../support/createPortfolio.js';
 import { test } from '../support/test.js';
-import { closeSheet, pressButton } from '../support/userActions.js';
+import { closeSheet, fillFields, pressButton } from '../support/userActions.js';
 
 test('Board of a manager', async ({ server, team, openDevice }) => {
   await createPortfolio(team, server);
@@ -58,4 +58,20 @@ test('Board without turns', async ({ server, team, openDevice }) => {
   const techPage = await openDevice(team.tech);
   await techPage.getByText('No active turns').waitFor();
   await captureScreen(techPage, 'board/empty');
+});
+
+test('Board before its first sync', async ({ server, team, openDevice }) => {
+  const page = await openDevice();
+  const syncUrl = `${server.url}/sync*`;
+  // A handler that does nothing leaves the request pending.
+  await page.route(syncUrl, () => {});
+  await fillFields(page, { 'E-mail': team.tech.member.email, Password: TEST_PASSWORD });
+  await pressButton(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Board' }).waitFor();
+  await captureScreen(page, 'board/loading');
+
+  await page.route(syncUrl, (route) => route.abort());
+  await page.context().setOffline(true);
+  await page.getByText("Can't load your workspace yet").waitFor();
+  await captureScreen(page, 'board/error');
 });

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  texts: { flexGrow: 1, flexBasis: 120, gap: 2 },
   trailing: { paddingRight: SPACING.tiny },
   footer: {
     paddingLeft: SPACING.gutter + CHECK_SIZE + SPACING.medium,

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.small,
   },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });
