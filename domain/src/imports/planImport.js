@@ -1,8 +1,8 @@
 import { groupBy } from '../core/groupBy.js';
 import { countDaysBetween } from '../core/index.js';
 import { isTurnClosed } from '../turns/status.js';
-import { getUnitKey } from '../turns/units.js';
-import { removeUnitPrefix, TURN_DATE_FIELDS } from './fields.js';
+import { addBuildingPrefixes } from './addBuildingPrefixes.js';
+import { getImportKey, TURN_DATE_FIELDS } from './fields.js';
 import { planAfterClosedTurn, planNewTurn, planUpdate } from './planRow.js';
 
 export const IMPORT_STATUSES = ['new', 'update', 'unchanged', 'skipped'];
@@ -17,10 +17,6 @@ export const IMPORT_STATUSES = ['new', 'update', 'unchanged', 'skipped'];
  * @property {object} [turn] The turn that `fields` update. Without it, they create a turn.
  * @property {number} [firstRowNumber] The earlier row of the same unit.
  */
-
-function getImportKey(propertyId, unit) {
-  return getUnitKey({ propertyId, unit: removeUnitPrefix(unit) });
-}
 
 /** Returns the turn whose move-out is nearest to `moveOutDate`. An active turn wins a tie. */
 function findNearestTurn(turnStates, moveOutDate) {
@@ -104,8 +100,9 @@ export function planImport({ rows, propertiesByLabel, turnStates, today }) {
   const turnStatesByKey = groupBy(turnStates, ({ turn }) =>
     getImportKey(turn.propertyId, turn.unit),
   );
+  const rowEntries = rows.map((row) => ({ row, property: propertiesByLabel.get(row.property) }));
   const entriesByKey = groupBy(
-    rows.map((row) => ({ row, property: propertiesByLabel.get(row.property) })),
+    addBuildingPrefixes(rowEntries, turnStatesByKey),
     ({ row, property }) => getImportKey(property?.id, row.unit),
   );
   return [...entriesByKey]

@@ -208,6 +208,33 @@ describe('a unit on two rows', () => {
   });
 });
 
+describe('a unit in a building', () => {
+  const buildRow = (building) => ({ building, moveOutDate: '2027-01-31' });
+  const listResults = (entries) => entries.map(({ row, status }) => `${row.unit} ${status}`);
+
+  it('keeps a label that no other building has', () => {
+    expect(listResults(planRows([buildRow('A')]))).toEqual(['202B new']);
+  });
+
+  it('gets the building as a prefix when another building has its label', () => {
+    const entries = planRows([buildRow('A'), buildRow('B')]);
+
+    expect(listResults(entries)).toEqual(['A-202B new', 'B-202B new']);
+  });
+
+  it('matches the turn that has its building as a prefix', () => {
+    const entries = planRows([buildRow('B')], [buildTurnState({ unit: 'B-202B' })]);
+
+    expect(listResults(entries)).toEqual(['B-202B unchanged']);
+  });
+
+  it('matches the turn that an earlier file created without a prefix', () => {
+    const entries = planRows([buildRow('A'), buildRow('B')], [buildTurnState()]);
+
+    expect(listResults(entries)).toEqual(['202B unchanged', 'B-202B new']);
+  });
+});
+
 describe('findPropertyByLabel', () => {
   const properties = [
     PROPERTY,

@@ -2,13 +2,15 @@
 
 // Exporters write `="04"` or `'04` so that a spreadsheet keeps the leading zero.
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(.*)$/;
-const PLAIN_TEXT_PATTERN = /^[\w/-]*$/;
+/** Matches text that may need more than trimming: not printable ASCII, a marker, or two spaces. */
+const IRREGULAR_TEXT_PATTERN = /[^ -~]|^['=]| {2}/;
 
 /** Returns the cell's text without padding, invisible characters or a text marker. */
 export function getCellText(cell) {
-  if (typeof cell === 'string' && PLAIN_TEXT_PATTERN.test(cell)) return cell;
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
-  return String(cell ?? '')
+  const text = String(cell ?? '').trim();
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text;
+  return text
     .normalize()
     .replace(/[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')

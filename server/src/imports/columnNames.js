@@ -1,3 +1,5 @@
+import { TURN_DATE_FIELDS } from '@keyturn/domain';
+
 const MAX_COLUMN_NAME_LENGTH = 100;
 
 /** Words that do not tell one field from another. */
@@ -8,8 +10,9 @@ const PATTERNS_BY_FIELD = {
   unit: [
     /^(?:bldg|building)?(?:unit|apt|apartment)(?:no|num|number|name)?$/,
     /^(?:numero|no)?(?:unidad|apartamento|departamento|depto)$/,
-    /^(?:unit(?:id|code|apt|space)|aptunit|suite|space)$/,
+    /^(?:unit(?:id|code|apt|space)|aptunit|suite|space|flat)$/,
   ],
+  building: [/^(?:building|bldg|edificio)(?:no|num|number|name)?$/],
   property: [/^(?:property|community|propiedad)(?:name)?$/, /^(?:site|complex)(?:name)?$/],
   moveOutDate: [
     /^(?:actual)?(?:moved?out|salida)$/,
@@ -59,4 +62,13 @@ export function matchColumnNames(columns) {
 /** Returns whether reports also use this name for a yes/no or task status column. */
 export function isPossibleStatusName(name) {
   return /(?:ready|vacate|vacated|vacating|vacant|ntv|mo)\W*$|\?$/i.test(name);
+}
+
+/** @param {Record<string, number[]>} indexesByField The result of `matchColumnNames(columns)`. */
+export function namesUnitAndDate(columns, indexesByField) {
+  const dateIndexes = TURN_DATE_FIELDS.flatMap((field) => indexesByField[field]);
+  return (
+    indexesByField.unit.length > 0 &&
+    dateIndexes.some((index) => !isPossibleStatusName(columns[index]))
+  );
 }

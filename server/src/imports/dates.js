@@ -22,6 +22,12 @@ const SERIAL_EPOCH = '1899-12-30';
 const MIN_SERIAL = 36_526;
 const MAX_SERIAL = 73_050;
 
+/** As in POSIX `strptime`, a two-digit year from this one on is in the 1900s. */
+const PIVOT_YEAR = 69;
+
+/** Databases and spreadsheets export "no date" as the first or last day of their range. */
+const PLACEHOLDER_PATTERN =
+  /^\d\d?[-/.]\w+[-/.](?:0000|1899|1900|9999)\b|^(?:0000|1899|1900|9999)-/;
 const BLANK_PATTERN = /^(?:[-/ ]*|#?n\/?a|none|null)$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_PATTERN = /,?[ t]\d{1,2}:\d\d[\d:.]* ?(?:[ap]\.? ?m\.?)? ?(?:z|[+-]\d\d:?\d\d)?$/;
@@ -40,7 +46,7 @@ function getMonthNumber(month) {
 
 function buildDate({ year, month, day }) {
   const date = [
-    year.padStart(4, '20'),
+    year.padStart(4, Number(year) < PIVOT_YEAR ? '20' : '19'),
     String(getMonthNumber(month)).padStart(2, '0'),
     day.padStart(2, '0'),
   ].join('-');
@@ -60,7 +66,7 @@ function parseUnambiguousDate(text) {
  */
 export function parseDateCell(cell) {
   const cellText = getCellText(cell).toLowerCase();
-  const isBlank = BLANK_PATTERN.test(cellText);
+  const isBlank = BLANK_PATTERN.test(cellText) || PLACEHOLDER_PATTERN.test(cellText);
   if (isBlank || cellText.length > MAX_DATE_LENGTH) {
     return { isBlank, monthFirst: null, dayFirst: null };
   }

@@ -1,6 +1,6 @@
-import { removeUnitPrefix, TURN_DATE_FIELDS } from '@keyturn/domain';
+import { removeUnitPrefix } from '@keyturn/domain';
 import { getCellText, listFilledTexts } from './cells.js';
-import { isPossibleStatusName, matchColumnNames } from './columnNames.js';
+import { matchColumnNames, namesUnitAndDate } from './columnNames.js';
 import { isDateCell } from './dates.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
 
@@ -42,14 +42,6 @@ function isLabelRow(columns, nextCells) {
 /** Returns whether `text` is a number or a unit label, which is a sign of a data row. */
 function isNumericLabel(text) {
   return /\d/.test(text) && !/\p{L}{3}/u.test(removeUnitPrefix(text));
-}
-
-function namesUnitAndDate(columns, indexesByField) {
-  const dateIndexes = TURN_DATE_FIELDS.flatMap((field) => indexesByField[field]);
-  return (
-    indexesByField.unit.length > 0 &&
-    dateIndexes.some((index) => !isPossibleStatusName(columns[index]))
-  );
 }
 
 /** Returns 0 for a row that is not a header, and more for each field that its names fit. */

@@ -15,6 +15,7 @@ export function suggestMapping(columns, dataRows) {
   return {
     unit: indexesByField.unit[0] ?? null,
     property: indexesByField.property[0] ?? null,
+    building: indexesByField.building[0] ?? null,
     moveOutDate,
     readyDate: findDateColumn('readyDate'),
     moveInDate: findDateColumn('moveInDate'),

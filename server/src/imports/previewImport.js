@@ -41,8 +41,10 @@ function listTables(sheets) {
 /** Bytes of another encoding are harmless in an unmapped column, but not in a returned name. */
 function assertNamesDecoded(rows) {
   const row = rows.find(
-    ({ unit, property }) =>
-      unit.includes(REPLACEMENT_CHARACTER) || property?.includes(REPLACEMENT_CHARACTER),
+    ({ unit, property, building }) =>
+      unit.includes(REPLACEMENT_CHARACTER) ||
+      property?.includes(REPLACEMENT_CHARACTER) ||
+      building?.includes(REPLACEMENT_CHARACTER),
   );
   if (!row) return;
   throw new DomainError('import_unsupported_encoding', `Row ${row.rowNumber} is not valid UTF-8`, {
@@ -51,9 +53,10 @@ function assertNamesDecoded(rows) {
 }
 
 /**
- * Reads a CSV or XLSX file. Below the header, the result holds cells of mapped columns only.
+ * Reads a CSV or XLSX file. Of each unit row, the result holds cells of mapped columns only.
  * @param {Buffer} bytes
- * @param {object} [options] The user's corrections to an earlier preview.
+ * @param {object} [options]
+ * @param {{name: string}[]} [options.properties] The properties that a section title can name.
  * @param {Record<string, number|null>} [options.mapping] Replaces the suggested mapping.
  * @param {'monthFirst'|'dayFirst'} [options.dateOrder] Applies unless the file proves an order.
  * @param {string} [options.sheetName]
@@ -67,12 +70,13 @@ export async function previewImport(bytes, options = {}) {
     throw new DomainError('import_invalid_mapping', `No table has sheetName ${options.sheetName}`);
   }
 
-  const { header } = table;
-  const dataRows = table.rows.slice(header.dataStartIndex);
-  const mapping = options.mapping ?? suggestMapping(header.columns, dataRows);
-  assertMappingFits(mapping, header.columns);
+  const { columns, dataStartIndex } = table.header;
+  const leadingRows = table.rows.slice(0, dataStartIndex);
+  const dataRows = table.rows.slice(dataStartIndex);
+  const mapping = options.mapping ?? suggestMapping(columns, dataRows);
+  assertMappingFits(mapping, columns);
 
-  const result = readUnitRows(dataRows, header, mapping, options.dateOrder);
+  const result = readUnitRows({ columns, leadingRows, dataRows }, mapping, options);
   if (result.rows.length + result.skippedRows.length > LIMITS.importRowCount) {
     throw createRowLimitError();
   }
@@ -80,7 +84,7 @@ export async function previewImport(bytes, options = {}) {
   return {
     sheetNames: tables.map(({ name }) => name),
     sheetName: table.name,
-    columns: header.columns,
+    columns,
     mapping,
     ...result,
   };

@@ -13,6 +13,11 @@ export const importRoutes = [
     upload: { field: 'file', maxBytes: LIMITS.importBytes },
     body: previewOptionsSchema,
     response: previewSchema,
-    handle: ({ file, body }) => previewImport(file.buffer, body),
+    async handle({ auth, file, body }, { database }) {
+      const properties = await database('properties')
+        .where({ workspaceId: auth.workspace.id, deleted: false })
+        .select('name');
+      return previewImport(file.buffer, { ...body, properties });
+    },
   },
 ];

@@ -39,6 +39,7 @@ export const previewSchema = z
       z.object({
         rowNumber: z.int(),
         property: z.string().nullable(),
+        building: z.string().optional(),
         unit: z.string(),
         moveOutDate: dateSchema,
         readyDate: dateSchema,
@@ -48,7 +49,13 @@ export const previewSchema = z
     skippedRows: z.array(
       z.object({
         rowNumber: z.int(),
-        reason: z.enum(['invalidDate', 'invalidUnit', 'missingUnit', 'misalignedCells']),
+        reason: z.enum([
+          'invalidDate',
+          'invalidUnit',
+          'missingUnit',
+          'misalignedCells',
+          'otherTable',
+        ]),
         unit: z.string().optional(),
         field: z.enum(IMPORT_DATE_FIELDS).optional(),
         value: z.string().optional(),

@@ -1,9 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { previewImport } from '../../src/imports/previewImport.js';
-
-function previewLines(lines, options) {
-  return previewImport(Buffer.from(lines.join('\r\n')), options);
-}
+import { previewLines } from './previewLines.js';
 
 describe('header', () => {
   it('is found in row 15', async () => {
@@ -111,18 +107,6 @@ describe('columns', () => {
 
     expect(rows).toMatchObject([{ moveOutDate: '2027-01-31', moveInDate: null }]);
   });
-
-  it('carries a property down to the rest of its group', async () => {
-    const { rows } = await previewLines([
-      'Property,Unit',
-      'Cedar Court,101',
-      ',102',
-      'Maple Row,',
-      ',7',
-    ]);
-
-    expect(rows.map((row) => row.property)).toEqual(['Cedar Court', 'Cedar Court', 'Maple Row']);
-  });
 });
 
 describe('rows', () => {
@@ -135,6 +119,7 @@ describe('rows', () => {
     '2 Units,,',
     '-----,-----,-----',
     'Printed 01/12/2027',
+    '01/12/2027 10:15 AM,,Page 1 of 2',
   ])('leaves out the line "%s"', async (line) => {
     const preview = await previewLines(['Unit,Name,Move-out', '101,Ann,1/31/27', line, '102,,']);
 
@@ -175,6 +160,22 @@ describe('rows', () => {
     expect(skippedRows).toEqual([{ rowNumber: 2, reason: 'missingUnit' }]);
   });
 
+  it('reports a shifted row whose dates would land in the wrong columns', async () => {
+    const { skippedRows } = await previewLines([
+      'Unit,Name,Notice given,Move-out',
+      '101,Lee, Ann,12/15/26,1/31/27',
+      '102,Bo Diaz,12/15/26,1/31/27',
+    ]);
+
+    expect(skippedRows).toEqual([{ rowNumber: 2, reason: 'misalignedCells' }]);
+  });
+
+  it('reads a row with a remark after its last column', async () => {
+    const { rows } = await previewLines(['Unit,Move-out', '101,1/31/27,has a dog', '102,1/31/27']);
+
+    expect(rows.map((row) => row.unit)).toEqual(['101', '102']);
+  });
+
   it('reports a shifted row without quoting its cells', async () => {
     const { skippedRows } = await previewLines(['Name,Unit,Move-out', 'Lee, Ann,101,1/31/27']);
 
@@ -194,6 +195,7 @@ describe('dates', () => {
     '2027-01-31',
     '2027-01-31T23:30:00-08:00',
     '1/31/2027 12:00:00 AM',
+    '2027-01-31 00:00:00.0000',
     '46418',
   ])('reads %s', async (text) => {
     const { rows } = await previewLines(['Unit,Move-out', `101,"${text}"`]);
@@ -211,6 +213,21 @@ describe('dates', () => {
       ]);
     },
   );
+
+  it.each(['1/1/1900', '12/31/9999', '0000-00-00', '1899-12-30 00:00:00'])(
+    'reads the placeholder %s as no date',
+    async (text) => {
+      const { rows } = await previewLines(['Unit,Move-out', `101,${text}`]);
+
+      expect(rows).toMatchObject([{ moveOutDate: null }]);
+    },
+  );
+
+  it('reads the year 98 as 1998', async () => {
+    const { rows } = await previewLines(['Unit,Move-in', '101,5/15/98']);
+
+    expect(rows[0].moveInDate).toBe('1998-05-15');
+  });
 
   it('applies the order that one value proves to the whole file', async () => {
     const preview = await previewLines([

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { buildPropertyArgs } from '@keyturn/domain/test/support/argumentBuilders.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/useTestServer.js';
 import { addMember, createWorkspace } from '../support/workspaces.js';
@@ -36,6 +37,14 @@ describe('POST /imports/preview', () => {
       expect(text).not.toMatch(/Surname|Given|Resident 1/);
     },
   );
+
+  it("matches a section title to one of the workspace's properties", async () => {
+    await manager.applyMutation('createProperty', buildPropertyArgs({ name: 'Maple Row' }));
+
+    const { body } = await postPreview(Buffer.from('Unit,Move-out\nMAPLE ROW\n7,1/31/27'));
+
+    expect(body.rows).toMatchObject([{ property: 'Maple Row' }]);
+  });
 
   it('stores nothing', async () => {
     const { cursor } = await manager.pullChanges();

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppForm } from '../../hooks/useAppForm';
 import { FormSheet, SelectField } from '../common';
 
+const HINTED_FIELDS = ['noticeDate', 'building'];
+
 export function ColumnMappingSheet({ columns, mapping, onApply, onClose }) {
   const { t } = useTranslation();
   const form = useAppForm({
@@ -33,7 +35,7 @@ export function ColumnMappingSheet({ columns, mapping, onApply, onClose }) {
           form={form}
           name={field}
           label={t(`imports:fields.${field}`)}
-          hint={field === 'noticeDate' ? t('imports:columns.noticeDateHint') : undefined}
+          hint={HINTED_FIELDS.includes(field) ? t(`imports:columns.hints.${field}`) : undefined}
           options={field === 'unit' ? columnOptions : optionalOptions}
         />
       ))}

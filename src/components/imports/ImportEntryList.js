@@ -76,7 +76,7 @@ export function ImportEntryList({ plan, children }) {
             {['all', ...statuses].map((filter) => (
               <Chip
                 key={filter}
-                label={`${t(`imports:statuses.${filter}`)} ${entriesByFilter.get(filter).length}`}
+                label={`${t(`imports:filters.${filter}`)} ${entriesByFilter.get(filter).length}`}
                 isSelected={filter === activeFilter}
                 onPress={() => setChosenFilter(filter)}
               />

@@ -8,10 +8,11 @@ import { buildCreateTurnAction } from '../../services/turns/buildCreateTurnActio
 import { selectWorkspaceState } from '../../store/slices/workspaceSelectors';
 
 /**
- * Each batch is one database transaction, so the screen responds during a large import. After a
- * failure the saved rows read as unchanged, and confirming again imports the rest.
+ * Bounds the size of one database transaction. Smaller batches are slower, since each one waits for
+ * the sync of the one before it to release the database. After a failure the saved rows read as
+ * unchanged, and confirming again imports the rest.
  */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 1000;
 
 /** Returns a `useAppForm` form whose `submit` queues the mutations of `entries` and goes back. */
 export function useConfirmImport(entries) {

@@ -11,9 +11,7 @@ function assertFileSize({ size }) {
     throw new DomainError(
       'import_file_too_large',
       `File size ${size} exceeds ${LIMITS.importBytes} bytes`,
-      {
-        limit: LIMITS.importBytes / MEGABYTE,
-      },
+      { limit: LIMITS.importBytes / MEGABYTE },
     );
   }
 }

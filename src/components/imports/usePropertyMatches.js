@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectProperties } from '../../store/slices/workspaceSelectors';
 
-function suggestProperty(properties, label) {
+/** Beside labelled rows, unlabelled ones may belong to a property that the workspace lacks. */
+function suggestProperty(properties, label, labelCount) {
   if (label !== null) return findPropertyByLabel(properties, label);
-  return properties.length === 1 ? properties[0] : undefined;
+  return properties.length === 1 && labelCount === 1 ? properties[0] : undefined;
 }
 
 /**
@@ -21,7 +22,7 @@ export function usePropertyMatches(rows) {
     const findProperty = (label) =>
       chosenIdsByLabel.has(label)
         ? findRow(properties, chosenIdsByLabel.get(label))
-        : suggestProperty(properties, label);
+        : suggestProperty(properties, label, labels.length);
     return new Map(labels.map((label) => [label, findProperty(label)]));
   }, [rows, properties, chosenIdsByLabel]);
 

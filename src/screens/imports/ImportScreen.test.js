@@ -27,6 +27,7 @@ function buildPreview(overrides) {
       readyDate: null,
       moveInDate: null,
       noticeDate: null,
+      building: null,
     },
     dateOrder: 'monthFirst',
     isDateOrderAssumed: false,
@@ -120,6 +121,16 @@ it('plans the rows of an unknown property name once the user matches it', async 
   expect(
     await screen.findByRole('checkbox', { name: /^Unit 101, New, Cedar Court/ }),
   ).toBeChecked();
+});
+
+it('asks for the property of unlabelled rows in a file that labels others', async () => {
+  const { chooseFile } = await renderImport({
+    rows: [buildRow({ property: 'Cedar Court' }), buildRow({ rowNumber: 4, unit: '7' })],
+  });
+
+  await chooseFile();
+
+  expect(await screen.findByLabelText(/^Unit 7, Skipped.*Choose its property/)).toBeOnTheScreen();
 });
 
 it('reads the file again with a corrected mapping', async () => {
