@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@keyturn/domain';
 import { buildVendorArgs, getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders.js';
 import dayjs from 'dayjs';
-import { pressButton } from '../support/accounts.js';
 import { assignVendor, openTurnTab, requestExtension } from '../support/scheduleSteps.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 function formatRelativeDate(dayCount) {
   const date = dayjs(getRelativeDate(dayCount));

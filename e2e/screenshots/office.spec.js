@@ -7,6 +7,7 @@ import { buildFinishedTurnMutations } from '@keyturn/domain/test/support/buildFi
 import { captureScreen } from '../support/captureScreen.js';
 import { buildCsvFile, chooseBoardMenuItem, chooseImportFile } from '../support/office.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 const WEEKLY_DAY_COUNTS = [5, 5, 6, 7, 6, 7, 8, 7, 9, 8, 10, 9];
 const MIXED_FILE = buildCsvFile([
@@ -18,8 +19,6 @@ const MIXED_FILE = buildCsvFile([
   'Cedar Court,311,Ed Ross,,,',
   'The Residences at Peñasco Flats,39-06,Flo Wu,02/04/2027,,',
 ]);
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function addExtendedTurn({ manager, tech, property }) {
   const [creation, ...phaseChanges] = buildFinishedTurnMutations({
@@ -76,13 +75,13 @@ test('Import', async ({ team, openDevice }) => {
   await expect(page.getByRole('button', { name: 'Import 3 turns' })).toBeVisible();
   await captureScreen(page, 'imports/preview');
 
-  await clickButton(page, /^Columns/);
+  await pressButton(page, /^Columns/);
   await captureScreen(page, 'imports/columns');
-  await clickButton(page, 'Apply');
-  await clickButton(page, /^Properties/);
+  await pressButton(page, 'Apply');
+  await pressButton(page, /^Properties/);
   await captureScreen(page, 'imports/properties');
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Day and month/);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Day and month/);
   await captureScreen(page, 'imports/date-order');
   await page.getByRole('radio', { name: 'Month first' }).click();
 
@@ -103,7 +102,7 @@ test('History and Insights without turns', async ({ team, openDevice }) => {
   const page = await openDevice(team.manager);
   await chooseBoardMenuItem(page, 'History');
   await captureScreen(page, 'history/empty');
-  await clickButton(page, 'Go to the Board');
+  await pressButton(page, 'Go to the Board');
   await chooseBoardMenuItem(page, 'Insights');
   await captureScreen(page, 'insights/empty');
 });
@@ -116,17 +115,17 @@ test('History and Insights', async ({ team, openDevice }) => {
   await captureScreen(page, 'history/filled');
   await page.getByRole('textbox').fill('999');
   await captureScreen(page, 'history/no-match');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await chooseBoardMenuItem(page, 'Insights');
   await captureScreen(page, 'insights/filled');
-  await clickButton(page, 'Ready on time');
+  await pressButton(page, /Ready on time/);
   await captureScreen(page, 'insights/on-time-turns');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Days to ready, by week');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Days to ready, by week');
   await captureScreen(page, 'insights/weekly-turns');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Period and property');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Period and property');
   await captureScreen(page, 'insights/filters');
 });
 

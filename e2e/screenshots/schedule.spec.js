@@ -1,7 +1,7 @@
-import { pressButton } from '../support/accounts.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createScheduleScene } from '../support/createScheduleScene.js';
 import { expect, test } from '../support/test.js';
+import { closeSheet, pressButton } from '../support/userActions.js';
 
 test("a manager's tasks, Inbox and extension decisions", async ({ team, openDevice }) => {
   await createScheduleScene(team);
@@ -19,7 +19,7 @@ test("a manager's tasks, Inbox and extension decisions", async ({ team, openDevi
   await captureScreen(page, 'extensions/pending');
   await pressButton(page, 'Approve');
   await captureScreen(page, 'extensions/approve');
-  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
+  await closeSheet(page);
   await pressButton(page, 'Escalate');
   await page.getByRole('textbox', { name: 'Note (optional)' }).fill('This runs into the move-in.');
   await pressButton(page, 'Escalate request');

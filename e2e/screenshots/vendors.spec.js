@@ -1,8 +1,9 @@
-import { pressButton, setSubscriptionState } from '../support/accounts.js';
+import { setSubscriptionState } from '../support/accounts.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createScheduleScene } from '../support/createScheduleScene.js';
 import { assignVendor, openTurnTab } from '../support/scheduleSteps.js';
 import { expect, test } from '../support/test.js';
+import { pressButton } from '../support/userActions.js';
 
 test('Vendors tab', async ({ team, openDevice }) => {
   await createScheduleScene(team);

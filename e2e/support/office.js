@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { chooseFiles } from './userActions.js';
 
 export function getImportFixturePath(name) {
   return fileURLToPath(new URL(`../../server/test/imports/fixtures/${name}`, import.meta.url));
@@ -10,10 +11,8 @@ export async function chooseBoardMenuItem(page, itemName, menuName = 'More optio
 }
 
 /** @param {string|{name: string, mimeType: string, buffer: Buffer}} file */
-export async function chooseImportFile(page, file, buttonName = 'Choose a file') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(file);
+export function chooseImportFile(page, file, buttonName = 'Choose a file') {
+  return chooseFiles(page, buttonName, file);
 }
 
 export function buildCsvFile(lines) {

@@ -14,6 +14,9 @@ import { useContactMethods } from './useContactMethods';
 import { useStallDescription } from './useStallDescription';
 import { useStatusStep } from './useStatusStep';
 
+/** This many contact buttons fit beside the status button. The menu has the others. */
+const MAX_CONTACT_BUTTON_COUNT = 2;
+
 function AssignmentProgress({ assignment, stallCause }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
@@ -47,8 +50,10 @@ export function AssignmentCard({ turn, assignment, stallCause, canManage }) {
   const { stepStatus, isThrottled } = useStatusStep();
   const { trade, scheduledDate, note } = assignment;
   const nextStatus = getNextVendorStatus(assignment.status);
-  const contactItems = nextStatus ? [] : contactMethods;
-  const hasAllContactMethods = Boolean(vendor.phone && vendor.contactEmail);
+  const contactButtons = canManage
+    ? contactMethods.slice(0, MAX_CONTACT_BUTTON_COUNT)
+    : contactMethods;
+  const contactItems = nextStatus ? contactMethods.slice(contactButtons.length) : contactMethods;
   const hasMenu = canManage || contactItems.length > 0;
 
   function stepTo(toStatus) {
@@ -87,9 +92,9 @@ export function AssignmentCard({ turn, assignment, stallCause, canManage }) {
         <View style={styles.body}>
           <AssignmentProgress assignment={assignment} stallCause={stallCause} />
           <ScheduleWarning turn={turn} scheduledDate={scheduledDate} />
-          {(canManage || contactMethods.length > 0) && (
+          {(canManage || contactButtons.length > 0) && (
             <ButtonRow>
-              {contactMethods.map(({ icon, accessibilityLabel, onPress }) => (
+              {contactButtons.map(({ icon, accessibilityLabel, onPress }) => (
                 <IconButton
                   key={icon}
                   variant="secondary"
@@ -103,9 +108,8 @@ export function AssignmentCard({ turn, assignment, stallCause, canManage }) {
                   variant="tinted"
                   label={t(`vendors:stepTo.${nextStatus}`)}
                   accessibilityLabel={`${t(`vendors:stepTo.${nextStatus}`)}, ${vendor.name}`}
-                  icon={hasAllContactMethods ? undefined : 'arrow-forward'}
+                  icon="arrow-forward"
                   isDisabled={isThrottled}
-                  style={hasAllContactMethods && styles.narrowButton}
                   onPress={() => stepTo(nextStatus)}
                 />
               )}
@@ -122,6 +126,4 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingVertical: SPACING.tiny },
   note: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.medium },
   body: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.medium },
-  // The width of a two-line label, so that the button fits beside three contact buttons.
-  narrowButton: { flexBasis: 128 },
 });

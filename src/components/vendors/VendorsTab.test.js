@@ -237,6 +237,18 @@ describe('contacting', () => {
     expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
   });
 
+  it("offers E-mail in a manager's menu when Call and Text fill the row", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true).mockClear();
+    addContactDetails();
+    assignVendor(team, turn);
+    await openVendorsTab();
+
+    await pressButton(/^Brightline Painting/);
+    await pressButton('E-mail, jobs@example.com');
+
+    expect(openUrl).toHaveBeenCalledWith('mailto:jobs@example.com');
+  });
+
   it('shows the number when the device cannot call', async () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No handler for scheme tel'));
     addContactDetails();

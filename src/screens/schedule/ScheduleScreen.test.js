@@ -1,9 +1,10 @@
 import { PHASE_SEQUENCE } from '@keyturn/domain';
-import { getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
+import { buildPropertyArgs, getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { assignVendor } from '../../../dev/testing/scheduleSteps';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;
 
@@ -99,6 +100,19 @@ it("filters to one tech's turns", async () => {
   await selectFilter(user, /^Filter by tech/, 'Luis Ortega');
 
   expect(listEventTitles()).toEqual(['Unit 204 · Ready date']);
+});
+
+it("filters to one property's turns", async () => {
+  const args = buildPropertyArgs({ name: 'Maple Row' });
+  team.server.applyMutation(team.manager, 'createProperty', args);
+  team.createTurn();
+  team.createTurn({ unit: '310', propertyId: args.id, techId: null });
+  await openSchedule();
+
+  await pressButton(/All properties/);
+  await selectOption('Maple Row');
+
+  expect(listEventTitles()).toEqual(['Unit 310 · Ready date']);
 });
 
 it('clears a filter that matches nothing', async () => {

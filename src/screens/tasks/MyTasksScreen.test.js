@@ -7,6 +7,7 @@ import {
   decideExtension,
   requestExtension,
 } from '../../../dev/testing/scheduleSteps';
+import { pressButton } from '../../../dev/testing/userActions';
 
 let team;
 
@@ -140,6 +141,19 @@ describe('for a manager', () => {
     await openMyTasks(team.serviceManager);
 
     expect(screen.getByText('Needs a tech')).toBeOnTheScreen();
+  });
+
+  it('marks an unblocked unit ready from the list', async () => {
+    const turn = team.createTurn({ punchItems: [] });
+    const { syncNow } = await openMyTasks(team.serviceManager);
+
+    await pressButton(/^Unit 204/);
+    await pressButton('Mark ready');
+    await pressButton('Mark ready anyway');
+    await screen.findByText('Unit 204 is ready');
+    await syncNow();
+
+    expect(team.server.workspace.getTurnState(turn.id).turn.phase).toBe('ready');
   });
 
   it('assigns a tech from the list', async () => {

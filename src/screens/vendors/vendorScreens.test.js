@@ -57,6 +57,16 @@ describe('the vendor directory', () => {
     expect(await findButton(/2 open jobs, 1 stalled$/)).toBeOnTheScreen();
   });
 
+  it("opens the Schedule on a vendor's visits", async () => {
+    assignVendor(team, turn, { scheduledDate: getRelativeDate(1) });
+    await openDirectory();
+
+    await pressButton(/^Brightline Painting/);
+    await pressButton('See their schedule');
+
+    expect(await screen.findByText(/^Unit 204/)).toHaveTextContent('Unit 204 · Paint');
+  });
+
   it('removes a vendor after a confirmation', async () => {
     await openDirectory();
 

@@ -37,6 +37,8 @@ export const selectHistoryEntries = createSelector(
   [selectClosedTurnStates, selectPropertiesById, selectMembersById],
   (turnStates, propertiesById, membersById) =>
     turnStates
+      // The turn's property can arrive in a later page of the pull.
+      .filter(({ turn }) => turn.propertyId in propertiesById)
       .map((turnState) => {
         const { propertyId, techId } = turnState.turn;
         return createHistoryEntry(turnState, propertiesById[propertyId], membersById[techId]);

@@ -1,4 +1,4 @@
-import { compareUnits, excludeDeleted } from '@keyturn/domain';
+import { compareUnits, excludeDeleted, groupBy } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectTurnStates } from './turnSelectors';
 import { selectStalls } from './vendorSelectors';
@@ -46,7 +46,7 @@ function isUnfinishedWork({ type, assignment }) {
  * Returns the events from today at each property onward, and earlier work that is unfinished.
  * @returns {ScheduleEvent[]}
  */
-export function listScheduleEvents(turnStates, todayByPropertyId) {
+function listScheduleEvents(turnStates, todayByPropertyId) {
   return turnStates.flatMap((turnState) => {
     const today = todayByPropertyId[turnState.turn.propertyId];
     // The turn's property can arrive in a later page of the pull.
@@ -81,14 +81,9 @@ function compareEvents(a, b) {
  * @returns {{date: string|null, events: ScheduleEvent[]}[]}
  */
 export function buildAgenda(events, filter) {
-  const groupsByDate = new Map();
-  const matchingEvents = events.filter((event) => matchesFilter(event, filter));
-  for (const event of matchingEvents.sort(compareEvents)) {
-    const date = event.isOverdue ? null : event.date;
-    if (!groupsByDate.has(date)) groupsByDate.set(date, { date, events: [] });
-    groupsByDate.get(date).events.push(event);
-  }
-  return [...groupsByDate.values()];
+  const sortedEvents = events.filter((event) => matchesFilter(event, filter)).sort(compareEvents);
+  const eventsByDate = groupBy(sortedEvents, ({ isOverdue, date }) => (isOverdue ? null : date));
+  return [...eventsByDate].map(([date, dayEvents]) => ({ date, events: dayEvents }));
 }
 
 export const selectScheduleEvents = createSelector(

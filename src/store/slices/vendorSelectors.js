@@ -1,6 +1,7 @@
 import {
   compareUnits,
   excludeDeleted,
+  groupBy,
   isTurnClosed,
   listVisibleStalls,
   TRADES,
@@ -48,10 +49,8 @@ export const selectStalls = createSelector(
     }),
 );
 
-function countByVendorId(assignments) {
-  const counts = new Map();
-  for (const { vendorId } of assignments) counts.set(vendorId, (counts.get(vendorId) ?? 0) + 1);
-  return counts;
+function groupByVendorId(assignments) {
+  return groupBy(assignments, ({ vendorId }) => vendorId);
 }
 
 /** The directory's vendors by name, each with `openJobCount` and `stallCount`. */
@@ -61,14 +60,14 @@ export const selectDirectoryEntries = createSelector(
     const assignments = turnStates.flatMap(({ vendorAssignments }) =>
       excludeDeleted(vendorAssignments),
     );
-    const openJobCounts = countByVendorId(
+    const openJobsByVendorId = groupByVendorId(
       assignments.filter((assignment) => !isCompleted(assignment)),
     );
-    const stallCounts = countByVendorId(stalls.map(({ assignment }) => assignment));
+    const stallsByVendorId = groupByVendorId(stalls.map(({ assignment }) => assignment));
     return vendors.map((vendor) => ({
       ...vendor,
-      openJobCount: openJobCounts.get(vendor.id) ?? 0,
-      stallCount: stallCounts.get(vendor.id) ?? 0,
+      openJobCount: openJobsByVendorId.get(vendor.id)?.length ?? 0,
+      stallCount: stallsByVendorId.get(vendor.id)?.length ?? 0,
     }));
   },
 );
