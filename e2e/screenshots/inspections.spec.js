@@ -29,7 +29,7 @@ async function createDraftTurn(team, page) {
 }
 
 async function createInspectedTurn(team, page) {
-  const turn = await team.createTurn({ unit: '204', readyDate: getRelativeDate(2) });
+  const turn = await team.createTurn({ unit: '204', techId: null, readyDate: getRelativeDate(2) });
   const inspection = { client: team.tech, page, turnId: turn.id };
   const evidence = {
     id: turn.id,
@@ -73,9 +73,8 @@ test('empty states', async ({ team, openDevice }) => {
 test('lists and report', async ({ team, openDevice }) => {
   const page = await openDevice(team.tech);
   await createInspectedTurn(team, page);
-  await team.createTurn({ unit: '310', punchItems: [] });
-  await team.createTurn({ unit: 'Building 12 – Penthouse B with roof terrace' });
-  await page.reload();
+  await team.createTurn({ unit: '310', techId: null, punchItems: [] });
+  await team.createTurn({ unit: 'Building 12 – Penthouse B with roof terrace', techId: null });
   await openInspectionsTab(page);
   await expect(page.getByRole('button', { name: 'Start inspection' })).toBeVisible();
   await captureScreen(page, 'inspections/tab');

@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.small,
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.gutter,
