@@ -45,11 +45,10 @@ function getMonthNumber(month) {
 }
 
 function buildDate({ year, month, day }) {
-  const date = [
-    year.padStart(4, Number(year) < PIVOT_YEAR ? '20' : '19'),
-    String(getMonthNumber(month)).padStart(2, '0'),
-    day.padStart(2, '0'),
-  ].join('-');
+  const monthNumber = getMonthNumber(month);
+  if (monthNumber > MONTH_NAMES.length) return null;
+  const fullYear = year.padStart(4, Number(year) < PIVOT_YEAR ? '20' : '19');
+  const date = `${fullYear}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isCalendarDate(date) ? date : null;
 }
 

@@ -35,11 +35,13 @@ function parseRows(text, delimiter, maxRowCount) {
 
 /** Title rows mislead the parser's own guess, so this picks the delimiter that yields a header. */
 function chooseDelimiter(sample) {
-  const scores = DELIMITERS.map((delimiter) => {
-    if (!sample.includes(delimiter)) return 0;
-    return findHeader(parseRows(sample, delimiter, 2 * HEADER_SEARCH_ROW_COUNT).data)?.score ?? 0;
-  });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
+  if (candidates.length < 2) return candidates[0] ?? DELIMITERS[0];
+  const scores = candidates.map(
+    (delimiter) =>
+      findHeader(parseRows(sample, delimiter, 2 * HEADER_SEARCH_ROW_COUNT).data)?.score ?? 0,
+  );
+  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 /** Returns the rows of delimited text in UTF-8, or in UTF-16 with a byte order mark. */

@@ -16,6 +16,7 @@ const WORD_PATTERN = /[A-Za-zÀ-ž]{2}(?:,? )?[A-Za-zÀ-ž]{2}/;
 
 /** Returns whether text in the unit column names a unit, unlike a rule, a total or a footer. */
 export function isUnitLabel(text) {
+  if (UNIT_NUMBER_PATTERN.test(text)) return true;
   if (!WORD_PATTERN.test(text)) return ALPHANUMERIC_PATTERN.test(text);
   return ![TOTAL_PATTERN, COUNT_PATTERN, FOOTER_PATTERN].some((pattern) => pattern.test(text));
 }
