@@ -16,7 +16,6 @@ import { vendorDirectoryMutations } from './vendors/directoryMutations.js';
  * A definition has the `permission` that the actor's role needs, the parsers of its `args`, and
  * `apply(state, args, context)`, which returns the changed rows. `scope` selects `state`: the
  * workspace state, the state of the turn `args.turnId`, or none for the new turn `args.id`.
- * No mutation reads activity entries.
  */
 const DEFINITIONS_BY_TYPE = new Map(
   Object.entries({

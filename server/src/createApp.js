@@ -26,14 +26,18 @@ function rejectUnknownRoute(request) {
  * @param {object} services.purchaseVerifier See `createPurchaseVerifier`.
  */
 export function createApp(services) {
-  return express()
-    .set('trust proxy', services.config.trustedProxyCount)
-    .set('etag', false)
-    .use(createRequestLogger(services.logger))
-    .use(helmet())
-    .use(compression(COMPRESSION_OPTIONS))
-    .use(express.json({ limit: LIMITS.pushBytes }))
-    .use(createRouter(ROUTES, services))
-    .use(rejectUnknownRoute)
-    .use(handleError);
+  return (
+    express()
+      .set('trust proxy', services.config.trustedProxyCount)
+      .set('etag', false)
+      .use(createRequestLogger(services.logger))
+      .use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions())
+      // The other headers concern pages only, and would double the size of a poll.
+      .use('/invites', helmet())
+      .use(compression(COMPRESSION_OPTIONS))
+      .use(express.json({ limit: LIMITS.pushBytes }))
+      .use(createRouter(ROUTES, services))
+      .use(rejectUnknownRoute)
+      .use(handleError)
+  );
 }

@@ -1,47 +1,63 @@
-import { updateStallFlags } from '@keyturn/domain';
+import { getStallCause, groupBy, updateStallFlags } from '@keyturn/domain';
 import { writeWorkspace } from '../database/writeWorkspace.js';
 import { beginUnitOfWork } from '../sync/beginUnitOfWork.js';
 
-/** Returns, for each workspace, the ids of its active turns that have an open vendor assignment. */
-function listCandidateTurns(database) {
+/** Bounds how long the job holds a workspace's lock. */
+const TURNS_PER_TRANSACTION = 50;
+
+/** Returns the open assignments of active turns, each with the fields of its property that the rule reads. */
+function listOpenAssignments(database) {
   return database('vendorAssignments as assignment')
     .join('turns', {
       'turns.workspaceId': 'assignment.workspaceId',
       'turns.id': 'assignment.turnId',
     })
+    .join('properties', {
+      'properties.workspaceId': 'turns.workspaceId',
+      'properties.id': 'turns.propertyId',
+    })
     .join('workspaces', 'workspaces.id', 'turns.workspaceId')
-    .where({ closedAt: null, deleted: false })
+    .where({ closedAt: null, 'assignment.deleted': false })
     .whereNot({ status: 'completed' })
     .whereNot({ subscriptionState: 'lapsed' })
-    .groupBy('turns.workspaceId')
-    .select('turns.workspaceId', database.raw('array_agg(distinct turns.id) as turn_ids'));
+    .select('turns.workspaceId', 'turnId', 'status', 'statusChangedAt', 'scheduledDate', 'stalled')
+    .select('timeZone', 'skipsStallForFutureBookings');
 }
 
-/** The flags are read under the workspace's lock, so concurrent runs notify once per stall. */
-function flagWorkspaceStalls({ database, clock, pushGateway }, { workspaceId, turnIds }) {
-  return writeWorkspace(database, workspaceId, async (transaction, version) => {
-    const unitOfWork = await beginUnitOfWork(transaction, { workspaceId, version, turnIds });
+/** The flags are read again under the workspace's lock, so concurrent runs notify once per stall. */
+function updateTurns(services, workspaceId, turnIds) {
+  return writeWorkspace(services.database, workspaceId, async (transaction, version) => {
+    const unitOfWork = await beginUnitOfWork(services, transaction, {
+      workspaceId,
+      version,
+      turnIds,
+    });
+    const now = services.clock.getNow();
     for (const turnId of turnIds) {
-      unitOfWork.applyChanges(
-        turnId,
-        updateStallFlags(
-          unitOfWork.getTurnState(turnId),
-          unitOfWork.workspaceState,
-          clock.getNow(),
-        ),
-      );
+      const turnState = unitOfWork.getTurnState(turnId);
+      unitOfWork.applyChanges(turnId, updateStallFlags(turnState, unitOfWork.workspaceState, now));
     }
-    await unitOfWork.save(pushGateway);
+    await unitOfWork.saveChanges();
   });
+}
+
+async function updateWorkspace(services, workspaceId, rows) {
+  const now = services.clock.getNow();
+  const outdatedRows = rows.filter(
+    (row) => row.stalled !== (getStallCause(row, row, now) !== null),
+  );
+  const turnIds = [...new Set(outdatedRows.map((row) => row.turnId))];
+  while (turnIds.length > 0)
+    await updateTurns(services, workspaceId, turnIds.splice(0, TURNS_PER_TRANSACTION));
 }
 
 /** A workspace that fails is checked again in the next run, and delays no other. */
 async function flagStalls(services) {
-  for (const candidate of await listCandidateTurns(services.database)) {
+  const assignments = await listOpenAssignments(services.database);
+  for (const [workspaceId, rows] of groupBy(assignments, (row) => row.workspaceId)) {
     try {
-      await flagWorkspaceStalls(services, candidate);
+      await updateWorkspace(services, workspaceId, rows);
     } catch (error) {
-      const { workspaceId } = candidate;
       services.logger.error({ err: error, workspaceId }, 'Stall check failed');
     }
   }

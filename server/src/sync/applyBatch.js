@@ -42,11 +42,8 @@ function describeResult({ id, memberId, status, error }, actor) {
  * @param {{member: object, sentAt: string, receivedAt: string}} origin
  * @param {object[]} mutations
  */
-export function applyBatch(
-  { database, pushGateway, logger },
-  { member, sentAt, receivedAt },
-  mutations,
-) {
+export function applyBatch(services, { member, sentAt, receivedAt }, mutations) {
+  const { database, logger } = services;
   const { workspaceId } = member;
   const turnIds = mutations.map(getMutationTurnId);
   const occurrenceTimes = listOccurrenceTimes(mutations, { sentAt, receivedAt });
@@ -57,7 +54,7 @@ export function applyBatch(
       workspaceId,
       mutations.map(({ id }) => id),
     );
-    const unitOfWork = await beginUnitOfWork(transaction, {
+    const unitOfWork = await beginUnitOfWork(services, transaction, {
       workspaceId,
       version,
       turnIds: [...new Set(turnIds)].filter((turnId) => idSchema.safeParse(turnId).success),
@@ -76,7 +73,7 @@ export function applyBatch(
     }
 
     await storeResults(transaction, actor, newResults);
-    await unitOfWork.save(pushGateway);
+    await unitOfWork.saveChanges();
     return mutations.map(({ id }) => describeResult(resultsById.get(id), actor));
   });
 }

@@ -4,7 +4,7 @@ import { TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
 export function buildChanges(workspaceState, turnStates) {
   const changes = { ...workspaceState, turns: turnStates.map((turnState) => turnState.turn) };
   for (const collection of TURN_CHILD_COLLECTIONS) {
-    changes[collection] = turnStates.flatMap((turnState) => turnState[collection]);
+    changes[collection] = [].concat(...turnStates.map((turnState) => turnState[collection]));
   }
   return changes;
 }

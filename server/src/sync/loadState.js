@@ -1,14 +1,11 @@
-import { createWorkspaceState, groupChangesByTurn, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
+import { createWorkspaceState } from '@keyturn/domain';
 import { runPrepared } from '../database/runPrepared.js';
+import { selectRevisions } from './createTurnCache.js';
 import { selectCollection } from './tables.js';
 
 function selectStoredRows(collection, condition) {
   return selectCollection(collection, condition, { includesFieldWrites: true });
 }
-
-const childRowColumns = TURN_CHILD_COLLECTIONS.filter(
-  (collection) => collection !== 'activityEntries',
-).map((collection) => selectStoredRows(collection, 'turn_id = any($turnIds)'));
 
 const LOAD_STATE_SQL = `
   select
@@ -22,34 +19,30 @@ const LOAD_STATE_SQL = `
       where workspace_id = $workspaceId and $editorId is not null
         and closed_at is null and id <> all($turnIds)
     ) as "otherActivePropertyIds",
-    ${selectStoredRows('turns', 'id = any($turnIds)')},
-    ${childRowColumns.join(', ')}`;
+    ${selectRevisions('id = any($turnIds)')},
+    concat(version, '/', commit_id) as "nextRevision"
+  from workspace_versions where workspace_id = $workspaceId`;
 
 /**
- * Loads the rows that domain functions read. None of them reads activity entries.
- * @param {import('knex').Knex.Transaction} transaction
+ * Loads the rows that domain functions read.
+ * @param {object} turnCache
+ * @param {import('knex').Knex.Transaction} transaction Holds the workspace's lock.
  * @param {object} request
  * @param {string} request.workspaceId
  * @param {string[]} request.turnIds
  * @param {string|null} [request.editorId] The member who runs workspace-scoped mutations, if any.
  *   Templates, that member's unread notifications and `otherActivePropertyIds` are loaded only then.
- * @returns {Promise<{workspaceState: object, turnStates: object[], otherActivePropertyIds: string[]}>}
+ * @returns {Promise<{workspaceState: object, turnStatesById: Map<string, object>, otherActivePropertyIds: string[], nextRevision: string}>}
  *   `otherActivePropertyIds` are the properties with an active turn that is not in `turnIds`.
+ *   `nextRevision` is the revision of the turns that this transaction changes.
  */
-export async function loadState(transaction, { workspaceId, turnIds, editorId = null }) {
-  const [rows] = await runPrepared(transaction, LOAD_STATE_SQL, { workspaceId, turnIds, editorId });
-  const { members, properties, vendors, templateItems, notifications, otherActivePropertyIds } =
-    rows;
+export async function loadState(turnCache, transaction, { workspaceId, turnIds, editorId = null }) {
+  const [row] = await runPrepared(transaction, LOAD_STATE_SQL, { workspaceId, turnIds, editorId });
+  const { revisionsByTurnId, otherActivePropertyIds, nextRevision, ...collections } = row;
   return {
-    workspaceState: {
-      ...createWorkspaceState(),
-      members,
-      properties,
-      vendors,
-      templateItems,
-      notifications,
-    },
-    turnStates: groupChangesByTurn(rows),
+    workspaceState: { ...createWorkspaceState(), ...collections },
+    turnStatesById: await turnCache.loadTurns(transaction, workspaceId, revisionsByTurnId),
     otherActivePropertyIds,
+    nextRevision,
   };
 }

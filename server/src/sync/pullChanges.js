@@ -10,6 +10,7 @@ import {
 import { assertActiveMember } from '../auth/authenticateRequest.js';
 import { buildChanges } from './buildChanges.js';
 import { decodeCursor, encodeCursor, getScopeHash } from './cursor.js';
+import { omitFieldWrites } from './omitFieldWrites.js';
 import { readPage } from './readPage.js';
 
 const NO_CHANGES = buildChanges(createWorkspaceState(), []);
@@ -25,16 +26,17 @@ function getNextCursor(member, cursor, page) {
   return { ...nextCursor, page: { ...page.lastTurn, summaryVersion } };
 }
 
+function convertToSummary({ turn }) {
+  return createTurnState({ ...turn, isSummary: true });
+}
+
 function filterPage(member, page) {
-  const summaryTurnIds = new Set(page.summaryTurnIds);
-  const turnStates = groupChangesByTurn(page);
+  const turnStates = [...groupChangesByTurn(page), ...page.turnStatesById.values()];
   const visibleStates = turnStates
-    .map((turnState) => filterTurnState(member, turnState))
+    .map((turnState) => filterTurnState(member, omitFieldWrites(turnState)))
     .filter(Boolean)
     .map((turnState) =>
-      summaryTurnIds.has(turnState.turn.id)
-        ? createTurnState({ ...turnState.turn, isSummary: true })
-        : turnState,
+      page.turnStatesById.has(turnState.turn.id) ? turnState : convertToSummary(turnState),
     );
   return {
     changes: buildChanges(
@@ -48,11 +50,7 @@ function filterPage(member, page) {
 }
 
 async function pullPage(services, { member, cursor, requiresReset }) {
-  const page = await readPage(services.database, {
-    member,
-    cursor,
-    pageSize: services.config.syncPageSize,
-  });
+  const page = await readPage(services, member, cursor);
 
   // The page is a later snapshot than authentication, so it can hold a newer row of the member.
   const currentMember = page && (findRow(page.members, member.id) ?? member);

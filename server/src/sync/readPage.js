@@ -1,5 +1,6 @@
-import { isPropertyScopedRole, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
+import { isPropertyScopedRole } from '@keyturn/domain';
 import { runPrepared } from '../database/runPrepared.js';
+import { selectRevisions } from './createTurnCache.js';
 import { selectCollection } from './tables.js';
 
 /** A summary has no child rows, so a page holds this many of them for each full turn. */
@@ -9,20 +10,7 @@ const changedRowColumns = ['workspaces', 'members', 'invites', 'templateItems', 
   (collection) => selectCollection(collection, 'version > $version'),
 );
 
-const IN_FULL_TURNS = 'turn_id = any(array(select id from page where not is_summary))';
-const CHILD_ROW_CONDITIONS = {
-  // The assignments of a summary decide whether a Vendor sees it.
-  vendorAssignments:
-    'turn_id = any(array(select id from page where not is_summary or $vendorId is not null))',
-  activityEntries: `${IN_FULL_TURNS}
-    and ($vendorId is null or type = 'dateChanged' or type like 'vendor%')`,
-};
-const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
-  selectCollection(
-    collection,
-    CHILD_ROW_CONDITIONS[collection] ?? `${IN_FULL_TURNS} and $vendorId is null`,
-  ),
-);
+const SUMMARY_IDS = 'array(select id from page where is_summary)';
 
 // A notification outlives the scope that it was sent in, and holds no property id or vendor id.
 const NOTIFICATION_CONDITION = `
@@ -39,7 +27,7 @@ const NOTIFICATION_CONDITION = `
   ))`;
 
 // One statement, so that the rows and the head commit come from one snapshot. The role conditions
-// on turns and their rows only skip work; the domain's visibility functions decide what is sent.
+// on turns only skip work; the domain's visibility functions decide what is sent.
 const READ_PAGE_SQL = `
   with head as (
     select version, commit_id from workspace_versions where workspace_id = $workspaceId
@@ -73,7 +61,6 @@ const READ_PAGE_SQL = `
     (select count(*) from candidates) > (select count(*) from page) as "hasMore",
     (select json_build_object('turnVersion', version, 'turnId', id) from page
       order by version desc, id desc limit 1) as "lastTurn",
-    array(select id from page where is_summary) as "summaryTurnIds",
     array(
       select distinct turns.property_id from vendor_assignments assignment
       join turns on (turns.workspace_id, turns.id) = (assignment.workspace_id, assignment.turn_id)
@@ -82,33 +69,57 @@ const READ_PAGE_SQL = `
     ${changedRowColumns.join(', ')},
     ${selectCollection('properties', '(version > $version or $vendorId is not null)')},
     ${selectCollection('notifications', NOTIFICATION_CONDITION)},
-    ${selectCollection('turns', 'id = any(array(select id from page)) order by version, id')},
-    ${childRowColumns.join(', ')}
+    ${selectRevisions('id = any(array(select id from page where not is_summary))')},
+    ${selectCollection('turns', `id = any(${SUMMARY_IDS})`)},
+    -- The assignments of a summary decide whether a Vendor sees it.
+    ${selectCollection('vendorAssignments', `vendor_id = $vendorId and turn_id = any(${SUMMARY_IDS})`)}
   from head`;
 
+/** Returns `turnStatesById: null` when a turn changed between the page's statement and its own. */
+async function readRows(database, turnCache, parameters) {
+  const [page] = await runPrepared(database, READ_PAGE_SQL, parameters);
+  if (!page) return undefined;
+  return {
+    ...page,
+    turnStatesById: await turnCache.loadTurns(
+      database,
+      parameters.workspaceId,
+      page.revisionsByTurnId,
+    ),
+  };
+}
+
 /**
- * Reads the unfiltered rows of the page that follows `cursor`.
- * @param {import('knex').Knex} database
- * @param {{member: object, cursor: object|null, pageSize: number}} request `cursor` is `null` for a
- *   first pull. `pageSize` counts full turns.
- * @returns {Promise<object|undefined>} `undefined` when the workspace no longer exists.
+ * Reads the unfiltered rows of the page that follows `cursor`, all as of one commit.
+ * @param {object} services
+ * @param {object} member
+ * @param {object|null} cursor `null` for a first pull.
+ * @returns {Promise<object|undefined>} `turns` holds the summaries and `turnStatesById` the full
+ *   turns. The result is `undefined` when the workspace no longer exists.
  */
-export async function readPage(database, { member, cursor, pageSize }) {
+export async function readPage({ config, database, turnCache }, member, cursor) {
   const version = cursor?.version ?? 0;
   const firstPagePosition = {
     turnVersion: version + 1,
     turnId: '',
     summaryVersion: cursor ? 0 : null,
   };
-  const [page] = await runPrepared(database, READ_PAGE_SQL, {
+  const parameters = {
     ...(cursor?.page ?? firstPagePosition),
     version,
-    pageSize,
-    candidateLimit: pageSize * SUMMARIES_PER_FULL_TURN,
+    pageSize: config.syncPageSize,
+    candidateLimit: config.syncPageSize * SUMMARIES_PER_FULL_TURN,
     workspaceId: member.workspaceId,
     memberId: member.id,
     propertyIds: isPropertyScopedRole(member.role) ? member.propertyIds : null,
     vendorId: member.vendorId,
+  };
+
+  // A transaction costs two more round trips, so it is opened only after a concurrent write.
+  const page = await readRows(database, turnCache, parameters);
+  if (page?.turnStatesById !== null) return page;
+  return database.transaction((snapshot) => readRows(snapshot, turnCache, parameters), {
+    isolationLevel: 'repeatable read',
+    readOnly: true,
   });
-  return page;
 }

@@ -1,4 +1,4 @@
-import { TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
+import { groupBy, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
 import { toSnakeCase } from '../database/identifiers.js';
 import { runPrepared } from '../database/runPrepared.js';
 import { COLLECTIONS, listColumns } from './tables.js';
@@ -36,13 +36,17 @@ const STATEMENTS_BY_COLLECTION = Object.fromEntries(
  * is in use elsewhere in the workspace fails with a unique violation instead of overwriting a row.
  * @param {import('knex').Knex.Transaction} transaction
  * @param {{workspaceId: string, version: number}} commit
- * @param {{collection: string, operation: 'insert'|'update', rows: object[]}[]} writes
+ * @param {{collection: string, operation: 'insert'|'update', row: object}[]} writes
  */
-export async function saveRows(transaction, commit, writes) {
+export async function saveRows(transaction, { workspaceId, version }, writes) {
   const clauses = [];
-  const parameters = { ...commit };
-  for (const { collection, operation, rows } of writes.filter((write) => write.rows.length > 0)) {
-    const name = `${operation}_${collection}`;
+  const parameters = { workspaceId, version };
+  for (const [name, group] of groupBy(
+    writes,
+    (write) => `${write.operation}_${write.collection}`,
+  )) {
+    const [{ collection, operation }] = group;
+    const rows = group.map((write) => write.row);
     clauses.push(`${name} as (${STATEMENTS_BY_COLLECTION[collection][operation]})`);
     parameters[name] = JSON.stringify(rows);
     parameters[`${name}_ids`] = rows.map((row) => row.id);

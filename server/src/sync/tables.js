@@ -209,6 +209,21 @@ export function listFieldNames(collection) {
   return Object.keys(COLUMNS_BY_COLLECTION[collection]);
 }
 
+const STORED_FIELDS_BY_COLLECTION = Object.fromEntries(
+  COLLECTIONS.map((collection) => [
+    collection,
+    listColumns(collection, { includesFieldWrites: true }).map(({ field }) => field),
+  ]),
+);
+
+/** Returns `row` as PostgreSQL would return it: exactly its columns, with `null` for an absent value. */
+export function pickStoredFields(collection, row) {
+  const storedRow = {};
+  for (const field of STORED_FIELDS_BY_COLLECTION[collection])
+    storedRow[field] = row[field] ?? null;
+  return storedRow;
+}
+
 /** Returns a select list whose rows, converted to JSON, have the wire format. */
 export function listSelectColumns(collection, options) {
   return listColumns(collection, options)

@@ -8,11 +8,7 @@ import { beginUnitOfWork } from '../sync/beginUnitOfWork.js';
  * @param {import('knex').Knex.Transaction} transaction Holds the workspace's lock.
  * @param {{member: object, actor: object, version: number}} change `member` is the changed row.
  */
-export async function unassignTurns(
-  { clock, pushGateway },
-  transaction,
-  { member, actor, version },
-) {
+export async function unassignTurns(services, transaction, { member, actor, version }) {
   const { workspaceId } = member;
   const retainedPropertyIds = member.active && member.role === 'Tech' ? member.propertyIds : [];
   const turnIds = await transaction('turns')
@@ -21,8 +17,12 @@ export async function unassignTurns(
     .pluck('id');
   if (turnIds.length === 0) return;
 
-  const now = clock.getNow();
-  const unitOfWork = await beginUnitOfWork(transaction, { workspaceId, version, turnIds });
+  const now = services.clock.getNow();
+  const unitOfWork = await beginUnitOfWork(services, transaction, {
+    workspaceId,
+    version,
+    turnIds,
+  });
   for (const turnId of turnIds) {
     const changes = updateTurn(
       unitOfWork.getTurnState(turnId),
@@ -41,5 +41,5 @@ export async function unassignTurns(
     }));
     unitOfWork.applyChanges(turnId, { ...changes, activityEntries });
   }
-  await unitOfWork.save(pushGateway);
+  await unitOfWork.saveChanges();
 }

@@ -80,6 +80,8 @@ async function runSchedule(steps) {
 
   for (const step of steps) await runStep(simulation, step);
   await settleDevices(simulation);
+  // The devices received cached turns; the expected rows must come from PostgreSQL.
+  server.services.turnCache.clearTurns();
 
   expect(simulation.forbiddenRows, 'forbidden rows').toEqual([]);
   await Promise.all(devices.map((device) => expectConverged(device, getClient(device))));

@@ -130,6 +130,7 @@ describe('an invalid mutation', () => {
     const { database } = server.services;
     await database('vendorAssignments').where({ id: assignmentId }).update({ status: 'completed' });
     await database('properties').where({ id: turn.propertyId }).update({ timeZone: 'Not/AZone' });
+    server.services.turnCache.clearTurns();
 
     const mutation = { type: 'cancelTurn', args: { turnId: turn.id } };
 
