@@ -1,5 +1,4 @@
 export * from './access/index.js';
-export * from './core/groupBy.js';
 export * from './core/index.js';
 export * from './extensions/index.js';
 export * from './imports/index.js';

@@ -4,11 +4,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, Sheet } from '../components/common';
+import { getDeviceDate } from '../services/getDeviceDate';
 import { useTheme } from '../theme';
-
-function formatCalendarDate(date) {
-  return dayjs(date).format('YYYY-MM-DD');
-}
 
 /** Opens the dialog once. The library's component would reset the selected day on each render. */
 function AndroidDatePicker({ value, onSelect, onClose }) {
@@ -19,7 +16,7 @@ function AndroidDatePicker({ value, onSelect, onClose }) {
   useEffect(() => {
     DateTimePickerAndroid.open({
       value: initialDate,
-      onValueChange: (_event, date) => handleSelect(formatCalendarDate(date)),
+      onValueChange: (_event, date) => handleSelect(getDeviceDate(date)),
       onDismiss: () => handleClose(),
       onError: () => handleClose(),
     });
@@ -39,9 +36,7 @@ function IosDatePicker({ title, value, onSelect, onClose }) {
     <Sheet
       title={title}
       onClose={onClose}
-      actions={
-        <Button label={t('common:done')} onPress={() => onSelect(formatCalendarDate(date))} />
-      }
+      actions={<Button label={t('common:done')} onPress={() => onSelect(getDeviceDate(date))} />}
     >
       <DateTimePicker
         display="inline"

@@ -42,7 +42,7 @@ export function useAppForm({ defaultValues, parsers = {}, onSubmit }) {
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
@@ -55,7 +55,7 @@ export function useAppForm({ defaultValues, parsers = {}, onSubmit }) {
   const { errors, isDirty, isSubmitting } = form.formState;
   return {
     ...form,
-    submit,
+    submit: submitForm,
     isSubmitting,
     isSubmittingRef,
     hasUnsavedEdits: isDirty,

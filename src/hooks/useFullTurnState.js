@@ -6,8 +6,8 @@ import { useSync } from './useServices';
 
 /**
  * Returns one turn, and downloads its child rows when the phone holds only its summary. A failed
- * download is repeated on `retry` and when the connection returns.
- * @returns {{turnState: object|undefined, isLoading: boolean, hasFailed: boolean, retry: () => void}}
+ * download is repeated on `retryLoad` and when the connection returns.
+ * @returns {{turnState: object|undefined, isLoading: boolean, hasFailed: boolean, retryLoad: () => void}}
  *   `turnState` is the summary while `isLoading` or `hasFailed`, and `undefined` for an unknown turn.
  */
 export function useFullTurnState(turnId) {
@@ -29,6 +29,6 @@ export function useFullTurnState(turnId) {
     turnState,
     isLoading: isSummary && !hasFailed,
     hasFailed,
-    retry: () => setAttemptCount(attemptCount + 1),
+    retryLoad: () => setAttemptCount(attemptCount + 1),
   };
 }

@@ -10,12 +10,12 @@ export function useRefresh() {
   const dispatch = useDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshData() {
     setIsRefreshing(true);
     dispatch(clockTicked(clock.getNow()));
     await sync.syncNow();
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, refresh };
+  return { isRefreshing, refreshData };
 }

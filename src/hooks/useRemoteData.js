@@ -7,14 +7,14 @@ import { selectIsOffline } from '../store/slices/syncSlice';
  * Loads data that sync does not carry, whenever the screen gains focus or the connection returns.
  * A failed reload keeps the previous `data`.
  * @param {() => Promise<*>} loadData Must keep its identity between renders.
- * @returns {{data: *, error: Error|null, isLoading: boolean, reload: () => Promise<void>}}
+ * @returns {{data: *, error: Error|null, isLoading: boolean, reloadData: () => Promise<void>}}
  */
 export function useRemoteData(loadData) {
   const isOffline = useSelector(selectIsOffline);
   const [state, setState] = useState({ data: null, error: null, isLoading: true });
   const requestCountRef = useRef(0);
 
-  const reload = useCallback(async () => {
+  const reloadData = useCallback(async () => {
     requestCountRef.current += 1;
     const requestNumber = requestCountRef.current;
     setState((previousState) => ({ ...previousState, isLoading: true }));
@@ -28,9 +28,9 @@ export function useRemoteData(loadData) {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isOffline || requestCountRef.current === 0) reload();
-    }, [isOffline, reload]),
+      if (!isOffline || requestCountRef.current === 0) reloadData();
+    }, [isOffline, reloadData]),
   );
 
-  return { ...state, reload };
+  return { ...state, reloadData };
 }

@@ -1,6 +1,7 @@
 import { countDaysBetween } from '@keyturn/domain';
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
+import { getDeviceDate } from '../services/getDeviceDate';
 
 const RELATIVE_DAY_KEYS = { '-1': 'common:yesterday', 0: 'common:today', 1: 'common:tomorrow' };
 
@@ -28,7 +29,7 @@ export function createFormatters({ t, language, today }) {
   }
 
   function findRelativeDay(value) {
-    const key = RELATIVE_DAY_KEYS[countDaysBetween(today, dayjs(value).format('YYYY-MM-DD'))];
+    const key = RELATIVE_DAY_KEYS[countDaysBetween(today, getDeviceDate(value))];
     return key && t(key);
   }
 

@@ -37,7 +37,7 @@ const TABS = [
   { name: 'Settings', icon: 'settings', component: SettingsScreen },
 ];
 
-function ThumbBar({ state, navigation }) {
+function MainTabBar({ state, navigation }) {
   const { t } = useTranslation();
   const taskCount = useFocusedSelector(selectTaskCount);
   const tabs = TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => ({
@@ -64,7 +64,7 @@ export function MainTabs() {
     <HasTabBarContext value>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <ThumbBar {...props} />}
+        tabBar={(props) => <MainTabBar {...props} />}
       >
         {TABS.filter(({ permission }) => !permission || hasPermission(member, permission)).map(
           ({ name, component }) => (

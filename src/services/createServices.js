@@ -64,7 +64,7 @@ export function createServices(adapters) {
   const teamService = createTeamService({ store, sessionManager });
   let cleanupFunctions = [];
 
-  async function start() {
+  async function startServices() {
     store.dispatch(preferencesChanged(await loadPreferences()));
     cleanupFunctions = [
       subscribeToSelector(store, selectPreferences, savePreferences),
@@ -74,7 +74,7 @@ export function createServices(adapters) {
     await sessionManager.restoreSession();
   }
 
-  function stop() {
+  function stopServices() {
     for (const cleanUp of cleanupFunctions.splice(0)) cleanUp();
     return sessionManager.close();
   }
@@ -88,7 +88,7 @@ export function createServices(adapters) {
     pushGateway,
     billing,
     teamService,
-    start,
-    stop,
+    start: startServices,
+    stop: stopServices,
   };
 }

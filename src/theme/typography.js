@@ -1,4 +1,4 @@
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

@@ -1,4 +1,5 @@
 import { DomainError } from './DomainError.js';
+import { groupBy } from './groupBy.js';
 import { LIMITS } from './limits.js';
 
 export function sortByOrder(items) {
@@ -15,13 +16,11 @@ export function getNextOrder(items) {
  * @returns {{area: string, items: object[]}[]}
  */
 export function groupByArea(items) {
-  const groupsByKey = new Map();
-  for (const item of sortByOrder(items)) {
-    const key = item.area.toLowerCase();
-    if (!groupsByKey.has(key)) groupsByKey.set(key, { area: item.area, items: [] });
-    groupsByKey.get(key).items.push(item);
-  }
-  return [...groupsByKey.values()];
+  const itemsByArea = groupBy(sortByOrder(items), ({ area }) => area.toLowerCase());
+  return [...itemsByArea.values()].map((areaItems) => ({
+    area: areaItems[0].area,
+    items: areaItems,
+  }));
 }
 
 export function assertBelowItemLimit(items) {

@@ -1,12 +1,10 @@
 export const ROLES = ['PM', 'SM', 'RM', 'Tech', 'Vendor'];
 export const SUBSCRIPTION_STATES = ['trial', 'active', 'lapsed'];
-export const INVITE_STATUSES = ['pending', 'accepted', 'expired', 'revoked'];
 export const LOCALES = ['en', 'es'];
 
 export const ACTIVE_PHASES = ['notStarted', 'inProgress', 'punch', 'inspection'];
 /** The phases that a turn steps through, in order. */
 export const PHASE_SEQUENCE = [...ACTIVE_PHASES, 'ready'];
-export const PHASES = [...PHASE_SEQUENCE, 'cancelled'];
 
 export const TEMPLATE_KINDS = ['punch', 'inspection'];
 export const EVIDENCE_TYPES = ['photo', 'reason'];
@@ -16,7 +14,6 @@ export const TRADES = ['cleaning', 'carpet', 'paint', 'pest', 'hvac', 'other'];
 /** The statuses that a vendor assignment steps through, in order. */
 export const VENDOR_STATUSES = ['notContacted', 'contacted', 'confirmed', 'completed'];
 
-export const EXTENSION_STATUSES = ['pending', 'escalated', 'approved', 'rejected', 'withdrawn'];
 export const EXTENSION_DECISIONS = ['approve', 'reject', 'escalate'];
 
 export const INSPECTION_KINDS = ['final', 'moveOut'];

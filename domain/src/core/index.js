@@ -2,6 +2,8 @@ export * from './checklists.js';
 export * from './dates.js';
 export * from './DomainError.js';
 export * from './enums.js';
+export * from './groupBy.js';
 export * from './limits.js';
+export * from './removeDiacritics.js';
 export * from './schema.js';
 export * from './state.js';

@@ -1,7 +1,8 @@
+import { removeDiacritics } from '../core/removeDiacritics.js';
+
 function normalizeName(name) {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s.'’-]/g, '')
+  return removeDiacritics(name)
+    .replace(/[\s.'’-]/g, '')
     .toLowerCase();
 }
 

@@ -22,7 +22,7 @@ export function getStallCause(assignment, property, now) {
 }
 
 /** @returns {{assignment: object, cause: string}[]} The turn's stalls at the instant `now`. */
-export function listStalls(turnState, property, now) {
+function listStalls(turnState, property, now) {
   if (isTurnClosed(turnState.turn)) return [];
   return turnState.vendorAssignments
     .map((assignment) => ({ assignment, cause: getStallCause(assignment, property, now) }))

@@ -3,7 +3,7 @@ import { addDays, getLocalDate } from '../../src/index.js';
 
 // Builders of valid mutation arguments, shared by the domain, app, server and end-to-end tests.
 
-export const TEST_TIME_ZONE = 'America/Chicago';
+const TEST_TIME_ZONE = 'America/Chicago';
 
 /** Returns the date `dayCount` days from today at a property in `TEST_TIME_ZONE`. */
 export function getRelativeDate(dayCount) {

@@ -1,5 +1,6 @@
 import { findRow } from '@keyturn/domain';
 import dayjs from 'dayjs';
+import { getDeviceDate } from '../../services/getDeviceDate';
 
 /** The photos of one Evidence sheet are separate entries that are recorded within this interval. */
 const PHOTO_BATCH_INTERVAL_MS = 5000;
@@ -13,10 +14,6 @@ function sortOldestFirst(entries) {
   return [...entries].sort(
     (a, b) => Date.parse(a.at) - Date.parse(b.at) || getEntryIndex(a) - getEntryIndex(b),
   );
-}
-
-export function sortNewestFirst(entries) {
-  return sortOldestFirst(entries).reverse();
 }
 
 function isInPhotoBatch(entry, firstEntry) {
@@ -67,7 +64,7 @@ export function buildFeedRows(turnState) {
       hasReport: findRow(turnState.inspections, entry.payload.inspectionId)?.state === 'finished',
     };
     if (isSameDay(entry, events[index - 1]?.entry)) return [entryRow];
-    const date = dayjs(entry.at).format('YYYY-MM-DD');
+    const date = getDeviceDate(entry.at);
     return [{ type: 'day', id: date, date }, entryRow];
   });
 }

@@ -1,5 +1,5 @@
 import { createTurnState } from '@keyturn/domain';
-import { buildFeedRows, sortNewestFirst } from './buildFeedRows';
+import { buildFeedRows } from './buildFeedRows';
 
 // The instants have no offset, so they are in the device's time zone, as the feed's days are.
 function buildEntry(id, at, overrides) {
@@ -36,25 +36,28 @@ function listPhotoIds({
     .map(({ photos }) => photos.map(({ id }) => id));
 }
 
-describe('sortNewestFirst', () => {
-  it('orders entries by time', () => {
+function listEntryIds(activityEntries) {
+  const rows = buildFeedRows({ ...createTurnState({}), activityEntries });
+  return rows.filter(({ type }) => type === 'entry').map(({ id }) => id);
+}
+
+describe('buildFeedRows', () => {
+  it('lists the newest entry first', () => {
     const entries = [
       buildEntry('a:0', '2027-01-12T10:00:00'),
       buildEntry('b:0', '2027-01-12T11:00:00'),
       buildEntry('c:1', '2027-01-12T09:00:00'),
     ];
 
-    expect(sortNewestFirst(entries).map(({ id }) => id)).toEqual(['b:0', 'a:0', 'c:1']);
+    expect(listEntryIds(entries)).toEqual(['b:0', 'a:0', 'c:1']);
   });
 
   it('orders the entries of one mutation by the numeric index in their id', () => {
     const entries = ['a:2', 'a:10', 'a:0'].map((id) => buildEntry(id, '2027-01-12T09:00:00'));
 
-    expect(sortNewestFirst(entries).map(({ id }) => id)).toEqual(['a:10', 'a:2', 'a:0']);
+    expect(listEntryIds(entries)).toEqual(['a:10', 'a:2', 'a:0']);
   });
-});
 
-describe('buildFeedRows', () => {
   it('starts each day with a day row', () => {
     const activityEntries = [
       buildEntry('a:0', '2027-01-11T23:59:00'),

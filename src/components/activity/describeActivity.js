@@ -18,7 +18,7 @@ function describeUnknownType(_payload, { t }) {
 }
 
 /**
- * Puts an activity entry into words.
+ * Returns the translated texts, icon and tone of an activity entry.
  * @param {{type: string, payload: object}} entry
  * @param {{t: import('i18next').TFunction, formatDate: (date: string) => string}} context
  * @returns {{icon: string, tone: string, title: string, details?: string[], reasonCode?: string|null, note?: string}}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ROLE_ICONS } from '../../config/appearance';
 import { Badge, BadgeRow, Card, Text } from '../common';
-import { ROLE_ICONS } from '../team/roleIcons';
 
 export function InviteCard({ invite }) {
   const { t } = useTranslation();

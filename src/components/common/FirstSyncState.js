@@ -9,7 +9,7 @@ import { Skeleton } from './Skeleton';
 export function FirstSyncState() {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refreshData } = useRefresh();
   if (!isOffline) return <Skeleton />;
   return (
     <EmptyState
@@ -19,7 +19,7 @@ export function FirstSyncState() {
       message={t('common:firstSync.message')}
       actionLabel={t('common:tryAgain')}
       isActionLoading={isRefreshing}
-      onAction={refresh}
+      onAction={refreshData}
     />
   );
 }

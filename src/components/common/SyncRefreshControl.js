@@ -5,14 +5,14 @@ import { useTheme } from '../../theme';
 /** Pull-to-refresh that syncs. On Android the scroll view passes itself as `children`. */
 export function SyncRefreshControl(props) {
   const { colors } = useTheme();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refreshData } = useRefresh();
   return (
     <RefreshControl
       refreshing={isRefreshing}
       tintColor={colors.mutedText}
       colors={[colors.action]}
       progressBackgroundColor={colors.card}
-      onRefresh={refresh}
+      onRefresh={refreshData}
       {...props}
     />
   );

@@ -29,7 +29,7 @@ function Tab({ label, icon, count, isSelected, onPress }) {
 }
 
 /**
- * The thumb bar. It gives its space to the keyboard.
+ * The bottom tab bar. It is hidden while the keyboard is visible.
  * @param {{tabs: {name: string, label: string, icon: string, count?: number}[], selectedName: string, onSelect: (name: string) => void}} props
  */
 export function TabBar({ tabs, selectedName, onSelect }) {

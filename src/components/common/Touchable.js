@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { TAP_SIZE } from '../../theme';
 
 /**
- * The base of every control: a glove-sized box with press feedback.
+ * The base of every control: a box of at least `TAP_SIZE` with press feedback.
  * @param {{label: string, role?: string, isDisabled?: boolean}} props `label` is the accessible name.
  */
 export function Touchable({ label, role = 'button', isDisabled = false, style, ...props }) {

@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './ConfirmSheet';
 export * from './CountBadge';
 export * from './DateField';
+export * from './DestructiveRow';
 export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './FactGrid';

@@ -1,10 +1,9 @@
-import { DomainError, LIMITS } from '@keyturn/domain';
-import { useRef, useState } from 'react';
+import { DomainError, LIMITS, MEGABYTE } from '@keyturn/domain';
+import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { previewImport } from '../../services/api/importsApi';
 import { createId } from '../../services/createId';
-
-const MEGABYTE = 1024 * 1024;
 
 function assertFileSize({ size }) {
   if (size > LIMITS.importBytes) {
@@ -25,21 +24,17 @@ export function useImportFile() {
   const [upload, setUpload] = useState(null);
   const [isReading, setIsReading] = useState(false);
   const [error, setError] = useState(null);
-  const isBusyRef = useRef(false);
 
-  async function runExclusively(task) {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
+  const runExclusively = useSingleFlight(async (task) => {
     setError(null);
     try {
       await task();
     } catch (taskError) {
       setError(taskError);
     } finally {
-      isBusyRef.current = false;
       setIsReading(false);
     }
-  }
+  });
 
   async function readFile({ id, file }, corrections) {
     setIsReading(true);

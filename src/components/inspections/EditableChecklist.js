@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { buildAreaSections } from '../checklists/buildAreaSections';
 import { buildSectionRows, Button, KeyboardScrollView, Screen, SectionedList } from '../common';
 import { appendBulkPassItem, BulkPassRow } from './BulkPassRow';
@@ -9,7 +10,6 @@ import { ChecklistHeader } from './ChecklistHeader';
 import { ChecklistRow } from './ChecklistRow';
 import { DraftMenuButton } from './DraftMenuButton';
 import { useChecklistEditor } from './useChecklistEditor';
-import { useSingleFlight } from './useSingleFlight';
 
 /** The first row is an area's header. */
 const FIRST_ITEM_INDEX = 1;

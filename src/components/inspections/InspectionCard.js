@@ -4,7 +4,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { listTurnInspections, selectCanInspect } from '../../store/slices/inspectionSelectors';
+import { listTurnInspections } from '../../store/slices/inspectionSelectors';
+import { selectCanWorkOnTurn } from '../../store/slices/turnSelectors';
 import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
 import { SPACING } from '../../theme';
 import { Icon, RowGroup, Text, Touchable } from '../common';
@@ -19,7 +20,7 @@ export const InspectionCard = memo(function InspectionCard({ turnState, isDue })
   const { turn } = turnState;
   // A covered list keeps its turns, so the member may since have lost access to the property.
   const propertyName = useSelector(selectPropertiesById)[turn.propertyId]?.name;
-  const canInspect = useSelector((state) => selectCanInspect(state, turn));
+  const canInspect = useSelector((state) => selectCanWorkOnTurn(state, turn));
   const hasMoveOutDraft = listDraftInspections(turnState, 'moveOut').length > 0;
   const unit = t('common:unit', { unit: turn.unit });
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RESULT_APPEARANCE } from '../../services/report/resultAppearance';
+import { RESULT_APPEARANCE } from '../../config/appearance';
 import { Badge } from '../common';
 
 /** A badge in the tone of `result`. `label` defaults to the result's name. */

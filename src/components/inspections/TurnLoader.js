@@ -10,13 +10,13 @@ import { TurnScreenHeader } from './TurnScreenHeader';
  * @param {{turnId: string, title: string, children: (turnState: object) => React.ReactElement}} props
  */
 export function TurnLoader({ turnId, title, children }) {
-  const { turnState, isLoading, hasFailed, retry } = useFullTurnState(turnId);
+  const { turnState, isLoading, hasFailed, retryLoad } = useFullTurnState(turnId);
   const property = useSelector(selectPropertiesById)[turnState?.turn.propertyId];
   if (!turnState || !property) return <MissingRecordScreen title={title} />;
   if (!isLoading && !hasFailed) return children(turnState);
   return (
     <Screen header={<TurnScreenHeader title={title} turn={turnState.turn} />}>
-      <TurnLoadState hasFailed={hasFailed} onRetry={retry} />
+      <TurnLoadState hasFailed={hasFailed} onRetry={retryLoad} />
     </Screen>
   );
 }

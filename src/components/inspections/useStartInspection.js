@@ -2,10 +2,10 @@ import { copyChecklistItems, listTemplateItems } from '@keyturn/domain';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { createId } from '../../services/createId';
 import { selectWorkspaceState } from '../../store/slices/workspaceSelectors';
 import { EmptyTemplateSheet } from './EmptyTemplateSheet';
-import { useSingleFlight } from './useSingleFlight';
 
 /**
  * Returns `startInspection(kind)`, `recheckInspection(sourceInspectionId)` and the

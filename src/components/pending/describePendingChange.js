@@ -21,7 +21,7 @@ function listChosenValues(
 }
 
 /**
- * Puts a pending change into words.
+ * Returns the translated texts and the photos of a pending change.
  * @param {import('../../store/slices/pendingSelectors').PendingChange} change
  * @param {{t: import('i18next').TFunction, formatDate: Function, formatDateTime: Function}} context
  * @returns {{title: string, subtitle: string, photos: {id: string}[], typedText?: string, reasonCode?: string, statusText?: string}}

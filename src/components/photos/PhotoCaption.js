@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useByline } from '../../hooks/useByline';
 import { SPACING } from '../../theme';
 import { Badge, BadgeRow, Text } from '../common';
-import { useByline } from '../punch/useByline';
 import { useUploadStatus } from './UploadStatus';
 
 /** The item, author, time, note and upload state of a result of `selectViewerPhotos`, on a dark surface. */

@@ -1,6 +1,6 @@
 import { navigationRef } from '../../navigation/navigationRef';
 
-/** Opens `photos` (evidence rows of one turn) full screen. Also works from a sheet, which has no navigation context. */
+/** Opens `photos` (evidence rows of one turn) full screen. */
 export function openPhotoViewer(turnId, photos, initialIndex = 0) {
   navigationRef.navigate('PhotoViewer', {
     turnId,

@@ -2,13 +2,13 @@ import { findRow } from '@keyturn/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useByline } from '../../hooks/useByline';
 import { areRowListsEqual, selectItemEvidence } from '../../store/slices/punchSelectors';
 import { Text } from '../common';
 import { openPhotoViewer } from '../photos/openPhotoViewer';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { UploadStatus, useUploadStatus } from '../photos/UploadStatus';
 import { areRowPropsEqual, PunchRowLayout } from './PunchRowLayout';
-import { useByline } from './useByline';
 
 /** A completed punch item: who and when, its reason or its latest photo, and the upload state. */
 export const DonePunchItemRow = memo(function DonePunchItemRow({ item, showsArea, onPress }) {

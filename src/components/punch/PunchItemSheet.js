@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useByline } from '../../hooks/useByline';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useToast } from '../../hooks/useToast';
 import { MenuSheet } from '../common';
 import { PunchItemDetails } from './PunchItemDetails';
-import { useByline } from './useByline';
 import { usePunchAccess } from './usePunchAccess';
 
 /** The details of a punch item, with the commands that the member may use on it. */

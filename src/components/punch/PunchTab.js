@@ -1,9 +1,9 @@
 import { excludeDeleted, findRow } from '@keyturn/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { buildAreaSections } from '../checklists/buildAreaSections';
 import { EmptyState, Notice, ScreenBody, SectionedList } from '../common';
-import { useDoubleTapDetector } from '../turns/useDoubleTapDetector';
 import { AddPunchItemSheet } from './AddPunchItemSheet';
 import { DonePunchItemRow } from './DonePunchItemRow';
 import { OpenPunchItemRow } from './OpenPunchItemRow';

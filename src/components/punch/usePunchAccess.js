@@ -1,17 +1,15 @@
-import { canWorkOnTurn, isTurnClosed } from '@keyturn/domain';
+import { isTurnClosed } from '@keyturn/domain';
 import { useSelector } from 'react-redux';
 import { useWritePermission } from '../../hooks/usePermission';
-import { selectMember } from '../../store/slices/workspaceSelectors';
+import { selectCanWorkOnTurn } from '../../store/slices/turnSelectors';
 
 /** Returns what the signed-in member may do to the punch items of `turn`. `canWork` covers completing and adding. */
 export function usePunchAccess(turn) {
-  const member = useSelector(selectMember);
-  const hasWorkPermission = useWritePermission('workOnTurn');
+  const canWork = useSelector((state) => selectCanWorkOnTurn(state, turn));
   const hasReopenPermission = useWritePermission('reopenPunchItem');
-  const isActive = !isTurnClosed(turn);
   return {
-    canWork: hasWorkPermission && isActive && canWorkOnTurn(member, turn),
+    canWork,
     canReopen: hasReopenPermission && turn.phase !== 'cancelled',
-    canRemove: hasReopenPermission && isActive,
+    canRemove: hasReopenPermission && !isTurnClosed(turn),
   };
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectCanInspect } from '../../store/slices/inspectionSelectors';
+import { selectCanWorkOnTurn } from '../../store/slices/turnSelectors';
 import { SPACING } from '../../theme';
 import { Button, ButtonRow } from '../common';
 import { useStartInspection } from '../inspections/useStartInspection';
@@ -13,7 +13,7 @@ export function ReportFollowUp({ turnState, inspectionId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { turn } = turnState;
-  const canInspect = useSelector((state) => selectCanInspect(state, turn));
+  const canInspect = useSelector((state) => selectCanWorkOnTurn(state, turn));
   const { recheckInspection } = useStartInspection(turn, (draft) =>
     navigation.replace('Inspection', { turnId: turn.id, inspectionId: draft.id }),
   );

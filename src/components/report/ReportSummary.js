@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RESULT_APPEARANCE } from '../../services/report/resultAppearance';
+import { RESULT_APPEARANCE } from '../../config/appearance';
 import { SPACING, useTheme } from '../../theme';
 import { Card, IconSquare, Text } from '../common';
 

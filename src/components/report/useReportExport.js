@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToast } from '../../hooks/useToast';
 import { getPhotoSource } from '../../services/photos/getPhotoSource';
 import { listReportPhotos } from '../../services/report/buildReport';
 import { loadReportPhotos } from '../../services/report/loadReportPhotos';
 import { renderReportHtml } from '../../services/report/renderReportHtml';
-import { useSingleFlight } from '../inspections/useSingleFlight';
 
 /**
  * Returns `exportReport('print'|'share')`, which shows its own errors, and the `runningExport`:

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectTechs } from '../../store/slices/scheduleSelectors';
+import { selectTechs } from '../../store/slices/teamSelectors';
 import { selectVendors } from '../../store/slices/workspaceSelectors';
 import { SPACING } from '../../theme';
 import { Chip, ChipRow, OptionSheet } from '../common';

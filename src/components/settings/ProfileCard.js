@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ROLE_ICONS } from '../../config/appearance';
 import { SPACING } from '../../theme';
 import { Avatar, Badge, BadgeRow, Card, Icon, Text } from '../common';
-import { ROLE_ICONS } from '../team/roleIcons';
 
 export function ProfileCard({ member, isEmailUnconfirmed, onPress }) {
   const { t } = useTranslation();

@@ -36,7 +36,7 @@ export function PurchaseForm() {
   const { billing } = useServices();
   const showToast = useToast();
   const isLapsed = useSelector(selectIsReadOnly);
-  const { data: plans, error, isLoading, reload } = useRemoteData(billing.listPlans);
+  const { data: plans, error, isLoading, reloadData } = useRemoteData(billing.listPlans);
   const [chosenPlan, setChosenPlan] = useState(null);
   const selectedPlan = chosenPlan ?? plans?.[0].plan;
 
@@ -60,7 +60,7 @@ export function PurchaseForm() {
       label={t(isLapsed ? 'subscription:renew' : 'subscription:subscribe')}
     />
   ) : (
-    error && <Button label={t('common:tryAgain')} isLoading={isLoading} onPress={reload} />
+    error && <Button label={t('common:tryAgain')} isLoading={isLoading} onPress={reloadData} />
   );
 
   return (

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { TRADE_ICONS } from '../../config/appearance';
+import { ROLE_ICONS, TRADE_ICONS } from '../../config/appearance';
 import { selectProperties, selectVendors } from '../../store/slices/workspaceSelectors';
 import { Field, ListRow, Notice, OptionRow, RowGroup, SelectField } from '../common';
 import { VendorFormSheet } from '../vendors/VendorFormSheet';
-import { ROLE_ICONS } from './roleIcons';
 
 /** The error is above the rows, since the end of a long list is out of view. */
 function ChoiceList({ label, errorMessage, addLabel, onAdd, children }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { ROLE_ICONS } from '../../config/appearance';
 import { useWritePermission } from '../../hooks/usePermission';
 import { MenuSheet } from '../common';
-import { ROLE_ICONS } from './roleIcons';
 
 export function MemberMenuSheet({ member, isSelf, onEdit, onPromote, onRemove, onClose }) {
   const { t } = useTranslation();

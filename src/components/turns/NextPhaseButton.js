@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { getAdjacentPhase } from '../../services/turns/phaseSteps';
 import { Button } from '../common';
-import { useDoubleTapDetector } from './useDoubleTapDetector';
 import { useStepPhase } from './useStepPhase';
 
 /** Moves an active turn one phase forward. The last step, to `ready`, is left to `onMarkReady`. */

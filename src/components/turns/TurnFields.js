@@ -1,4 +1,4 @@
-import { assertDateOrder, TURN_FIELDS } from '@keyturn/domain';
+import { assertDateOrder, reachesMoveIn, TURN_FIELDS } from '@keyturn/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
@@ -59,7 +59,7 @@ export function TurnFields({ form, propertyId, onMoveOutChange, onReadyDateChang
         baseDate={readyDate}
         dayOffsets={MOVE_IN_DAY_OFFSETS}
       />
-      {moveInDate !== null && moveInDate <= readyDate && (
+      {reachesMoveIn({ moveInDate }, readyDate) && (
         <Notice tone="warning" message={t('turns:form.moveInConflict')} />
       )}
       <SelectField

@@ -68,7 +68,7 @@ const DESCRIBERS_BY_TYPE = {
 };
 
 /**
- * Returns a sentence for each thing that keeps the turn from ready, with the route of its fix. The
+ * Returns the translated texts of each ready blocker of the turn, with the route of its fix. The
  * route's `params` omit `turnId`.
  * @param {object} turnState
  * @param {{t: Function, formatList: Function, vendorsById: object}} context

@@ -1,8 +1,9 @@
 import { findLatestInspection, listReadyBlockers } from '@keyturn/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSync } from '../../hooks/useServices';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToast } from '../../hooks/useToast';
 import { translateError } from '../../i18n/translateError';
 import { buildReadyActions } from '../../services/turns/phaseSteps';
@@ -28,33 +29,23 @@ export function useMarkReady() {
   const sync = useSync();
   const showToast = useToast();
   const [sheet, setSheet] = useState(null);
-  const isSavingRef = useRef(false);
 
-  const saveReadyPhase = useCallback(
-    async (turnState) => {
-      if (isSavingRef.current) return;
-      isSavingRef.current = true;
-      try {
-        await sync.submitActions(buildReadyActions(turnState.turn));
-        notificationAsync(NotificationFeedbackType.Success);
-        setSheet({ name: 'success', turnState });
-      } catch (error) {
-        setSheet(null);
-        showToast(translateError(t, error));
-      }
-      isSavingRef.current = false;
-    },
-    [sync, showToast, t],
-  );
+  const saveReadyPhase = useSingleFlight(async (turnState) => {
+    try {
+      await sync.submitActions(buildReadyActions(turnState.turn));
+      notificationAsync(NotificationFeedbackType.Success);
+      setSheet({ name: 'success', turnState });
+    } catch (error) {
+      setSheet(null);
+      showToast(translateError(t, error));
+    }
+  });
 
-  const markReady = useCallback(
-    (turnState) => {
-      if (listReadyBlockers(turnState).length > 0) setSheet({ name: 'blockers', turnState });
-      else if (findLatestInspection(turnState, 'final')) saveReadyPhase(turnState);
-      else setSheet({ name: 'noInspection', turnState });
-    },
-    [saveReadyPhase],
-  );
+  function markReady(turnState) {
+    if (listReadyBlockers(turnState).length > 0) setSheet({ name: 'blockers', turnState });
+    else if (findLatestInspection(turnState, 'final')) saveReadyPhase(turnState);
+    else setSheet({ name: 'noInspection', turnState });
+  }
 
   const readySheet = sheet && (
     <ReadySheet {...sheet} onConfirm={saveReadyPhase} onClose={() => setSheet(null)} />

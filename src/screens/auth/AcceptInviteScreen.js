@@ -102,7 +102,7 @@ export function AcceptInviteScreen({ navigation, route }) {
     data: invite,
     error,
     isLoading,
-    reload,
+    reloadData,
   } = useRemoteData(
     useCallback(() => previewInvite(sendPublicRequest, { token }), [sendPublicRequest, token]),
   );
@@ -112,7 +112,7 @@ export function AcceptInviteScreen({ navigation, route }) {
       <InviteError
         error={error}
         isLoading={isLoading}
-        onRetry={reload}
+        onRetry={reloadData}
         onBack={() => navigation.goBack()}
       />
     );

@@ -15,7 +15,8 @@ import { ReadOnlyChecklist } from '../../components/inspections/ReadOnlyChecklis
 import { TurnLoader } from '../../components/inspections/TurnLoader';
 import { TurnScreenHeader } from '../../components/inspections/TurnScreenHeader';
 import { useToast } from '../../hooks/useToast';
-import { buildChecklistItems, selectCanInspect } from '../../store/slices/inspectionSelectors';
+import { buildChecklistItems } from '../../store/slices/inspectionSelectors';
+import { selectCanWorkOnTurn } from '../../store/slices/turnSelectors';
 import { selectMember, selectMembersById } from '../../store/slices/workspaceSelectors';
 
 /** Replaces the checklist with the report once the inspection is finished, on this phone or another. */
@@ -58,7 +59,7 @@ function DiscardedDraft({ turn, kind }) {
 
 function Inspection({ turnState, inspection, initialResultId }) {
   const { turn } = turnState;
-  const canInspect = useSelector((state) => selectCanInspect(state, turn));
+  const canInspect = useSelector((state) => selectCanWorkOnTurn(state, turn));
   const items = useMemo(() => buildChecklistItems(turnState, inspection), [turnState, inspection]);
   useReportRedirect(inspection);
 

@@ -6,11 +6,12 @@ import { NewInspectionOptions } from '../../components/inspections/NewInspection
 import { StartInspectionButton } from '../../components/inspections/StartInspectionButton';
 import { TurnLoader } from '../../components/inspections/TurnLoader';
 import { TurnScreenHeader } from '../../components/inspections/TurnScreenHeader';
-import { listTurnInspections, selectCanInspect } from '../../store/slices/inspectionSelectors';
+import { listTurnInspections } from '../../store/slices/inspectionSelectors';
+import { selectCanWorkOnTurn } from '../../store/slices/turnSelectors';
 
 function TurnInspections({ turnState }) {
   const { t } = useTranslation();
-  const canInspect = useSelector((state) => selectCanInspect(state, turnState.turn));
+  const canInspect = useSelector((state) => selectCanWorkOnTurn(state, turnState.turn));
   const inspections = listTurnInspections(turnState);
 
   return (

@@ -39,7 +39,7 @@ export function PendingChangesScreen() {
   const sync = useSync();
   const store = useStore();
   const showToast = useToast();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refreshData } = useRefresh();
   const groups = useSelector(selectPendingGroups);
   const sections = useMemo(() => groups.map((group) => buildSection(t, group)), [t, groups]);
   const [changesToDiscard, setChangesToDiscard] = useState(null);
@@ -72,7 +72,7 @@ export function PendingChangesScreen() {
           icon="sync"
           label={t('pending:syncNow')}
           isLoading={isRefreshing}
-          onPress={refresh}
+          onPress={refreshData}
         />
       }
     >

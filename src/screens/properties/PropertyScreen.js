@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Button,
+  DestructiveRow,
   FactGrid,
   ListRow,
   MissingRecordScreen,
@@ -91,16 +92,11 @@ export function PropertyScreen({ navigation, route }) {
           </RowGroup>
         </Section>
         {canDelete && (
-          <RowGroup>
-            <ListRow
-              icon="trash-outline"
-              tone="danger"
-              titleColor="danger"
-              title={t('properties:delete.action')}
-              trailing={null}
-              onPress={() => setIsDeleting(true)}
-            />
-          </RowGroup>
+          <DestructiveRow
+            icon="trash-outline"
+            title={t('properties:delete.action')}
+            onPress={() => setIsDeleting(true)}
+          />
         )}
       </ScrollContent>
       {isDeleting && (

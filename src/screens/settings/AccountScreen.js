@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Button,
+  DestructiveRow,
   Icon,
   ListRow,
   Notice,
@@ -23,7 +24,7 @@ export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { sessionManager } = useServices();
   const member = useSelector(selectMember);
-  const { data: account, error, isLoading, reload } = useRemoteData(sessionManager.loadAccount);
+  const { data: account, error, isLoading, reloadData } = useRemoteData(sessionManager.loadAccount);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isEmailConfirmed = Boolean(account?.emailVerifiedAt);
@@ -44,7 +45,7 @@ export function AccountScreen({ navigation }) {
               variant="tinted"
               label={t('common:tryAgain')}
               isLoading={isLoading}
-              onPress={reload}
+              onPress={reloadData}
             />
           </>
         )}
@@ -70,22 +71,21 @@ export function AccountScreen({ navigation }) {
           )}
         </RowGroup>
         {account && !isEmailConfirmed && (
-          <ConfirmEmailCard email={account.email} onConfirmed={reload} />
+          <ConfirmEmailCard email={account.email} onConfirmed={reloadData} />
         )}
-        <RowGroup>
-          <ListRow
-            icon="trash-outline"
-            tone="danger"
-            titleColor="danger"
-            title={t('settings:deleteAccount.label')}
-            trailing={null}
-            onPress={() => setSheetName('delete')}
-          />
-        </RowGroup>
+        <DestructiveRow
+          icon="trash-outline"
+          title={t('settings:deleteAccount.label')}
+          onPress={() => setSheetName('delete')}
+        />
       </ScrollContent>
       {sheetName === 'name' && <NameSheet name={member.name} onClose={closeSheet} />}
       {sheetName === 'password' && (
-        <PasswordSheet hasPassword={account.hasPassword} onSaved={reload} onClose={closeSheet} />
+        <PasswordSheet
+          hasPassword={account.hasPassword}
+          onSaved={reloadData}
+          onClose={closeSheet}
+        />
       )}
       {sheetName === 'delete' && <DeleteAccountSheet onHandOver={openTeam} onClose={closeSheet} />}
     </Screen>

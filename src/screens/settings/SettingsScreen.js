@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
+  DestructiveRow,
   ListRow,
   RowGroup,
   Screen,
@@ -51,16 +52,11 @@ export function SettingsScreen({ navigation }) {
             <PreferenceRow name="language" />
           </RowGroup>
         </Section>
-        <RowGroup>
-          <ListRow
-            icon="log-out-outline"
-            tone="danger"
-            titleColor="danger"
-            title={t('settings:signOut.label')}
-            trailing={null}
-            onPress={() => setIsSigningOut(true)}
-          />
-        </RowGroup>
+        <DestructiveRow
+          icon="log-out-outline"
+          title={t('settings:signOut.label')}
+          onPress={() => setIsSigningOut(true)}
+        />
         <Text variant="secondary" color="mutedText" style={styles.version}>
           {t('settings:version', { version: Constants.expoConfig?.version })}
         </Text>

@@ -55,7 +55,7 @@ function TurnTabBar({ turnState, property, ...tabBarProps }) {
 export function TurnDetailScreen({ navigation, route }) {
   const { turnId, tab: tabName = 'punch' } = route.params;
   const { t } = useTranslation();
-  const { turnState, isLoading, hasFailed, retry } = useFullTurnState(turnId);
+  const { turnState, isLoading, hasFailed, retryLoad } = useFullTurnState(turnId);
   const property = useSelector(selectPropertiesById)[turnState?.turn.propertyId];
   const member = useSelector(selectMember);
   const isReadOnly = useSelector(selectIsReadOnly);
@@ -87,7 +87,7 @@ export function TurnDetailScreen({ navigation, route }) {
       <HasTabBarContext value>
         {isLoading || hasFailed ? (
           <ScreenBody>
-            <TurnLoadState hasFailed={hasFailed} onRetry={retry} />
+            <TurnLoadState hasFailed={hasFailed} onRetry={retryLoad} />
           </ScreenBody>
         ) : (
           <Content turnState={turnState} primaryAction={renderPrimaryAction()} />

@@ -41,7 +41,7 @@ function AssignmentChips({ assignments, selectedId, onSelect }) {
 /** What a Vendor sees of a turn. The route params are `turnId` and an optional `assignmentId`. */
 export function VendorJobScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { turnState, isLoading, hasFailed, retry } = useFullTurnState(route.params.turnId);
+  const { turnState, isLoading, hasFailed, retryLoad } = useFullTurnState(route.params.turnId);
   const turn = turnState?.turn;
   const property = useSelector((state) => selectPropertiesById(state)[turn?.propertyId]);
   const today = useToday(turn?.propertyId);
@@ -54,7 +54,7 @@ export function VendorJobScreen({ route, navigation }) {
   if (isLoading || hasFailed) {
     return (
       <Screen header={header}>
-        <TurnLoadState hasFailed={hasFailed} onRetry={retry} />
+        <TurnLoadState hasFailed={hasFailed} onRetry={retryLoad} />
       </Screen>
     );
   }

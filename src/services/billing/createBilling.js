@@ -18,7 +18,7 @@ import { PurchaseError } from './PurchaseError';
  * @property {() => Promise<void>} openManagement
  */
 
-/** The server's final verdicts on a purchase. Any other failure is retried. */
+/** The error codes that reject a purchase permanently. Any other failure is retried. */
 const REJECTION_CODES = ['purchase_invalid', 'purchase_in_use'];
 
 /**
@@ -83,7 +83,7 @@ export function createBilling(storefront, { store, sessionManager }) {
       );
   }
 
-  async function purchase(plan) {
+  async function purchasePlan(plan) {
     // Nobody is charged after another PM has paid, or while the server cannot verify a purchase.
     if ((await getStatus()) === 'active') return 'active';
     await assertServerCanVerify();
@@ -99,7 +99,7 @@ export function createBilling(storefront, { store, sessionManager }) {
     return getStatus();
   }
 
-  async function restore() {
+  async function restorePurchase() {
     const pendingKey = getPendingKey();
     await storefront.refreshPurchases();
     const [storePurchase] = await storefront.listPurchases();
@@ -119,8 +119,8 @@ export function createBilling(storefront, { store, sessionManager }) {
 
   return {
     getStatus,
-    purchase,
-    restore,
+    purchase: purchasePlan,
+    restore: restorePurchase,
     resumePurchase,
     finishRenewals: storefront.finishRenewals,
     listPlans: storefront.listPlans,

@@ -1,3 +1,5 @@
+import { removeDiacritics } from '@keyturn/domain';
+
 const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' };
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' };
 const FILE_NAME_PART_LENGTH = 40;
@@ -18,11 +20,7 @@ export function createReportFormatters(language, timeZone) {
 }
 
 function formatFileNamePart(text) {
-  const words =
-    text
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .match(/[a-z\d]+/gi) ?? [];
+  const words = removeDiacritics(text).match(/[a-z\d]+/gi) ?? [];
   return words.join('-').slice(0, FILE_NAME_PART_LENGTH);
 }
 

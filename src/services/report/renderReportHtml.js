@@ -1,9 +1,9 @@
+import { RESULT_APPEARANCE } from '../../config/appearance.js';
 import { html } from '../documents/html.js';
 import { renderDocument } from '../documents/renderDocument.js';
 import { listReportPhotos } from './buildReport.js';
 import { renderReportItem } from './renderReportItem.js';
 import { REPORT_CSS } from './reportCss.js';
-import { RESULT_APPEARANCE } from './resultAppearance.js';
 
 function renderFact({ label, value }) {
   return html`<div>

@@ -1,5 +1,5 @@
+import { RESULT_APPEARANCE } from '../../config/appearance.js';
 import { html } from '../documents/html.js';
-import { RESULT_APPEARANCE } from './resultAppearance.js';
 
 const PHOTOS_PER_ROW = 3;
 

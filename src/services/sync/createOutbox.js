@@ -88,7 +88,7 @@ export function createOutbox({ replica, photoFiles, clock, createId }) {
     });
   }
 
-  /** Queues rejected entries again in their original order. The server remembers the old ids, so they get new ones. */
+  /** Queues rejected entries again in their original order. The server stores the result of each id, so they get new ids. */
   function retryRejected(ids) {
     return replica.commitUpdate((state) => ({
       updatedEntries: listRejectedEntries(state, ids).map((entry) => ({

@@ -13,8 +13,8 @@ function listLostUploads(uploads, { turnStatesById }, isReset) {
 }
 
 /**
- * Acknowledged entries leave the outbox together with the last page, so their work never flickers
- * away. A reset queues them again: a restored backup can lack them, and an id applies only once.
+ * Acknowledged entries are deleted with the last page, so no projection lacks their changes. A reset
+ * queues them again: a restored backup can lack them, and an id applies only once.
  */
 function settleAcknowledgedEntries(ids, { isReset, hasMore }) {
   if (!isReset) return { deletedEntryIds: hasMore ? [] : ids };

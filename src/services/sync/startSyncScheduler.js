@@ -3,7 +3,7 @@ import { getBackoffDelay } from '../getBackoffDelay';
 const POLL_INTERVAL_MS = 5000;
 /** A cycle that pulls nothing for this long counts as offline, while its request keeps running. */
 const SLOW_CYCLE_MS = 15_000;
-export const UNDO_TIMEOUT_MS = 4000;
+const UNDO_TIMEOUT_MS = 4000;
 
 function waitAtMost(promise, timeoutMs) {
   let timeout;

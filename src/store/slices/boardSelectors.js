@@ -42,7 +42,7 @@ export const selectBoardEntries = createSelector(
   [selectActiveTurnStates, selectTodayByPropertyId],
   (turnStates, todayByPropertyId) =>
     turnStates
-      // A page of the first pull can bring a turn before its property.
+      // An entry needs the current date at the turn's property.
       .filter(({ turn }) => turn.propertyId in todayByPropertyId)
       .map((turnState) => getBoardEntry(turnState, todayByPropertyId[turnState.turn.propertyId]))
       .sort(compareEntries),

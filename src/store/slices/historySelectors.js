@@ -1,14 +1,17 @@
-import { getLocalDate, getTurnResult, isTurnClosed, removeUnitPrefix } from '@keyturn/domain';
+import {
+  getLocalDate,
+  getTurnResult,
+  isTurnClosed,
+  removeDiacritics,
+  removeUnitPrefix,
+} from '@keyturn/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectTurnStates } from './turnSelectors';
 import { selectMembersById, selectPropertiesById } from './workspaceSelectors';
 
 function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  return removeDiacritics(text).toLowerCase();
 }
 
 /** The array keeps its identity while only active turns change. */
@@ -37,7 +40,7 @@ export const selectHistoryEntries = createSelector(
   [selectClosedTurnStates, selectPropertiesById, selectMembersById],
   (turnStates, propertiesById, membersById) =>
     turnStates
-      // The turn's property can arrive in a later page of the pull.
+      // An entry needs the name and time zone of the turn's property.
       .filter(({ turn }) => turn.propertyId in propertiesById)
       .map((turnState) => {
         const { propertyId, techId } = turnState.turn;

@@ -1,12 +1,10 @@
 import {
-  canWorkOnTurn,
   compareUnits,
   createLatestResultLookup,
   excludeDeleted,
   getInspectionStatus,
   getMissingInput,
   hasDraftInspection,
-  isTurnClosed,
   listResultPhotos,
   listResults,
   sortByOrder,
@@ -14,13 +12,9 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { matchesUnitQuery } from '../../services/turns/unitLabels';
 import { selectActiveTurnStates } from './turnSelectors';
-import { selectIsReadOnly, selectMember, selectTodayByPropertyId } from './workspaceSelectors';
+import { selectTodayByPropertyId } from './workspaceSelectors';
 
 const STATUS_ORDER = ['due', 'upcoming', 'passed'];
-
-/** Whether the signed-in member may start or edit an inspection of `turn` now. */
-export const selectCanInspect = (state, turn) =>
-  !selectIsReadOnly(state) && !isTurnClosed(turn) && canWorkOnTurn(selectMember(state), turn);
 
 /** Returns the drafts and finished inspections of a turn, newest first. */
 export function listTurnInspections({ inspections }) {

@@ -1,11 +1,7 @@
 import { countDaysBetween } from '@keyturn/domain';
-import dayjs from 'dayjs';
+import { getDeviceDate } from '../../services/getDeviceDate';
 import { selectNow } from './clockSlice';
 import { selectIsReadOnly, selectWorkspace } from './workspaceSelectors';
-
-function getDeviceDate(instant) {
-  return dayjs(instant).format('YYYY-MM-DD');
-}
 
 /** @returns {'trial'|'active'|'lapsed'|undefined} `undefined` before the first pull. */
 export const selectSubscriptionState = (state) =>

@@ -2,14 +2,18 @@ import { hasPermission, listAssignableTechs } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectNow } from './clockSlice';
 import { selectActiveTurnStates } from './turnSelectors';
-import { selectWorkspaceState } from './workspaceSelectors';
+import { selectMemberRows, selectWorkspaceState } from './workspaceSelectors';
 
-const selectMemberRows = (state) => selectWorkspaceState(state).members;
 const selectInviteRows = (state) => selectWorkspaceState(state).invites;
 const selectMemberIdArgument = (_state, memberId) => memberId;
 
+/** The active members by name. */
 export const selectActiveMembers = createSelector([selectMemberRows], (members) =>
   members.filter(({ active }) => active).sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+export const selectTechs = createSelector([selectActiveMembers], (members) =>
+  members.filter(({ role }) => role === 'Tech'),
 );
 
 export const selectManagerNames = createSelector([selectActiveMembers], (members) =>

@@ -1,6 +1,7 @@
-import { isTurnClosed } from '@keyturn/domain';
+import { canWorkOnTurn, isTurnClosed } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { getTurnState, listTurnStates } from '../../services/sync/projection';
+import { selectIsReadOnly, selectMember } from './workspaceSelectors';
 
 const selectProjection = (state) => state.replica.projection;
 
@@ -13,3 +14,7 @@ export const selectTurnStates = createSelector([selectProjection], listTurnState
 export const selectActiveTurnStates = createSelector([selectTurnStates], (turnStates) =>
   turnStates.filter(({ turn }) => !isTurnClosed(turn)),
 );
+
+/** Whether the signed-in member may complete punch items of `turn` and inspect it now. */
+export const selectCanWorkOnTurn = (state, turn) =>
+  !selectIsReadOnly(state) && !isTurnClosed(turn) && canWorkOnTurn(selectMember(state), turn);

@@ -8,7 +8,7 @@ export const selectWorkspaceState = (state) => state.replica.projection.workspac
 /** `undefined` before the first pull. */
 export const selectWorkspace = (state) => selectWorkspaceState(state).workspaces[0];
 
-const selectMemberRows = (state) => selectWorkspaceState(state).members;
+export const selectMemberRows = (state) => selectWorkspaceState(state).members;
 const selectPropertyRows = (state) => selectWorkspaceState(state).properties;
 const selectVendorRows = (state) => selectWorkspaceState(state).vendors;
 

@@ -6,13 +6,13 @@ function describeSchedule(scheduledDate, { t, formatDate }) {
     : t('activity:vendor.unscheduled');
 }
 
-function describeAssignment({ vendorName, trade, scheduledDate }, language) {
-  const { t } = language;
+function describeAssignment({ vendorName, trade, scheduledDate }, context) {
+  const { t } = context;
   return {
     icon: 'people',
     tone: 'info',
     title: t('activity:vendor.assigned', { vendorName }),
-    details: [`${t(`common:trades.${trade}`)} · ${describeSchedule(scheduledDate, language)}`],
+    details: [`${t(`common:trades.${trade}`)} · ${describeSchedule(scheduledDate, context)}`],
   };
 }
 
@@ -32,10 +32,10 @@ function describeStatusChange({ vendorName, fromStatus, toStatus }, { t }) {
   };
 }
 
-function describeEdit({ vendorName, changedFields: { scheduledDate, note } }, language) {
-  const { t } = language;
+function describeEdit({ vendorName, changedFields: { scheduledDate, note } }, context) {
+  const { t } = context;
   const details = [
-    scheduledDate && describeSchedule(scheduledDate.to, language),
+    scheduledDate && describeSchedule(scheduledDate.to, context),
     note && t(note.to ? 'activity:vendor.noteSet' : 'activity:vendor.noteCleared'),
   ];
   return {

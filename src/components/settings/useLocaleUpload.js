@@ -1,10 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { updateAccount } from '../../services/api/accountApi';
-import { selectNow } from '../../store/slices/clockSlice';
 import { selectIsOffline } from '../../store/slices/syncSlice';
 
 /** Keeps the account's `locale`, the language of its e-mails, equal to the app's language. A failure is retried on reconnect. */
@@ -21,18 +19,4 @@ export function useLocaleUpload() {
       savedLocaleRef.current = null;
     });
   }, [isOffline, locale, sessionManager]);
-}
-
-/** Finishes a PM's unconfirmed purchase and renewals on each clock tick. Google Play refunds an unfinished purchase. */
-export function usePurchaseRetry() {
-  const { billing } = useServices();
-  const isOffline = useSelector(selectIsOffline);
-  const now = useSelector(selectNow);
-  const canManage = usePermission('manageSubscription');
-
-  useEffect(() => {
-    if (!canManage || isOffline) return;
-    billing.resumePurchase().catch(() => {});
-    billing.finishRenewals().catch(() => {});
-  }, [billing, canManage, isOffline, now]);
 }

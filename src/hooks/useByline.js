@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { useFormat } from '../../hooks/useFormat';
-import { selectMembersById } from '../../store/slices/workspaceSelectors';
+import { selectMembersById } from '../store/slices/workspaceSelectors';
+import { useFormat } from './useFormat';
 
 /** Returns text such as "Luis Ortega · 9:38 AM". An unknown member or instant is omitted. */
 export function useByline(memberId, instant) {
