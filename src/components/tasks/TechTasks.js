@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useWritePermission } from '../../hooks/usePermission';
 import { selectTechTotals, selectTechTurnStates } from '../../store/slices/taskSelectors';
@@ -49,17 +50,23 @@ export function TechTasks() {
   const canComplete = useWritePermission('workOnTurn');
   const { rows, retainItem, toggleUnit } = useTaskRows();
   const { completeItem, evidenceSheet } = usePunchCompletion();
+  const isSecondTap = useDoubleTapDetector();
 
   const openTurn = useCallback(
     ({ turnId }) => navigation.navigate('TurnDetail', { turnId }),
     [navigation],
   );
-  const completeAndRetainItem = useCallback(
-    (item) => {
-      retainItem(item);
-      completeItem(item);
+  const handleItemPress = useCallback(
+    (item, event) => {
+      if (isSecondTap(item.id, event)) return;
+      if (canComplete && !item.done) {
+        retainItem(item);
+        completeItem(item);
+      } else {
+        openTurn(item);
+      }
     },
-    [retainItem, completeItem],
+    [isSecondTap, canComplete, retainItem, completeItem, openTurn],
   );
 
   function renderRowContent(row) {
@@ -88,14 +95,8 @@ export function TechTasks() {
         />
       );
     }
-    if (row.item.done) return <DonePunchItemRow item={row.item} onPress={openTurn} />;
-    return (
-      <OpenPunchItemRow
-        showsArea
-        item={row.item}
-        onPress={canComplete ? completeAndRetainItem : openTurn}
-      />
-    );
+    if (row.item.done) return <DonePunchItemRow item={row.item} onPress={handleItemPress} />;
+    return <OpenPunchItemRow showsArea item={row.item} onPress={handleItemPress} />;
   }
 
   const items = t('tasks:tech.items', { count: itemCount });
