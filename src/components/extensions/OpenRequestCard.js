@@ -7,6 +7,9 @@ import { Avatar, Card, Icon, Text } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { useAuthor } from './useAuthor';
 
+/** Two tiles share a row, in which larger text would break inside words. */
+const MAX_TILE_FONT_SCALE = 1.4;
+
 /** Returns "3 more days requested", counted from the turn's current ready date. */
 export function describeRequest(t, turn, request) {
   const dayCount = countDaysBetween(turn.readyDate, request.proposedDate);
@@ -18,10 +21,10 @@ function DateTile({ label, date, tone }) {
   const { formatDate } = useFormat();
   return (
     <View accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
-      <Text variant="secondary" color={tone}>
+      <Text variant="secondary" color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {label}
       </Text>
-      <Text variant="heading" color={tone}>
+      <Text variant="heading" color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {formatDate(date)}
       </Text>
     </View>
