@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRoot } from '../../src/AppRoot';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createServices } from '../../src/services/createServices';
@@ -38,5 +38,18 @@ export async function renderApp({ server, member, route, adapters = createTestAd
     return renderApp({ server, adapters });
   }
 
-  return { user: userEvent.setup(), adapters, services, syncNow, restartApp };
+  return { adapters, services, syncNow, restartApp };
+}
+
+/** Renders the app as `member` on a tab of Turn Detail. */
+export function renderTurnDetail({ server }, member, turn, tab = 'punch') {
+  return renderApp({ server, member, route: ['TurnDetail', { turnId: turn.id, tab }] });
+}
+
+/** Ends a running Undo timeout, as leaving the app does, and syncs. `app` is the result of `renderApp`. */
+export async function sendChanges({ services, syncNow }) {
+  const sync = services.sessionManager.getSync();
+  await act(async () => sync.setForeground(false));
+  await act(async () => sync.setForeground(true));
+  await syncNow();
 }

@@ -4,9 +4,8 @@ import {
 } from '@keyturn/domain/test/support/argumentBuilders';
 import { act, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { renderTurn } from '../../../dev/testing/punchSteps';
-import { waitForTransition } from '../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { renderTurnDetail, waitForTransition } from '../../../dev/testing/renderApp';
+import { fillField, pressButton, selectTab } from '../../../dev/testing/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { loadCommentDraft } from '../../services/turns/commentDraftStorage';
 
@@ -19,7 +18,7 @@ beforeEach(() => {
 });
 
 function renderActivity(member) {
-  return renderTurn(team, member, turn, 'activity');
+  return renderTurnDetail(team, member, turn, 'activity');
 }
 
 async function restartOnActivity({ restartApp }) {
@@ -100,11 +99,11 @@ describe('the comment box', () => {
   });
 
   it('keeps a draft while another tab is open', async () => {
-    const { user } = await renderActivity(team.tech);
+    await renderActivity(team.tech);
     await fillField('Add a comment', 'Subfloor is');
 
-    await user.press(screen.getByRole('tab', { name: 'Punch' }));
-    await user.press(screen.getByRole('tab', { name: 'Activity' }));
+    await selectTab('Punch');
+    await selectTab('Activity');
 
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Subfloor is');
   });

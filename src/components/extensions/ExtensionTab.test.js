@@ -1,8 +1,8 @@
 import { getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { decideExtension, requestExtension } from '../../../dev/testing/scheduleSteps';
+import { renderTurnDetail } from '../../../dev/testing/renderApp';
+import { decideExtension, requestExtension } from '../../../dev/testing/turnFixtures';
 import { fillField, pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;
@@ -14,11 +14,7 @@ beforeEach(() => {
 });
 
 function openExtensionTab(member) {
-  return renderApp({
-    server: team.server,
-    member,
-    route: ['TurnDetail', { turnId: turn.id, tab: 'extension' }],
-  });
+  return renderTurnDetail(team, member, turn, 'extension');
 }
 
 const getTurnState = () => team.server.workspace.getTurnState(turn.id);

@@ -1,9 +1,8 @@
 import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilders';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { pressPunchItem, renderTurn, sendChanges } from '../../../dev/testing/punchSteps';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, renderTurnDetail, sendChanges } from '../../../dev/testing/renderApp';
+import { fillField, pressButton, pressCheckbox } from '../../../dev/testing/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { saveCaptureTarget } from '../../services/photos/captureTargetStorage';
 
@@ -19,10 +18,10 @@ beforeEach(() => {
 
 /** Types a note in the Evidence sheet and opens a camera that never returns. */
 async function openCamera() {
-  const app = await renderTurn(team, team.tech, turn);
+  const app = await renderTurnDetail(team, team.tech, turn);
   const { photoPicker } = app.adapters;
   photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
-  await pressPunchItem(/Check under sink/);
+  await pressCheckbox(/Check under sink/);
   await fillField('Note', 'Trap replaced');
   await pressButton('Take photo');
   await waitFor(() => expect(photoPicker.takePhoto).toHaveBeenCalled());
@@ -117,8 +116,8 @@ describe('when the OS kills the app while the camera is open', () => {
 });
 
 it('does not resume a capture that ended normally', async () => {
-  const { restartApp } = await renderTurn(team, team.tech, turn);
-  await pressPunchItem(/Check under sink/);
+  const { restartApp } = await renderTurnDetail(team, team.tech, turn);
+  await pressCheckbox(/Check under sink/);
   await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Remove photo 1' });
 

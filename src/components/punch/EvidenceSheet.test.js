@@ -2,14 +2,15 @@ import { buildCompletionArgs } from '@keyturn/domain/test/support/argumentBuilde
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
+import { renderTurnDetail, sendChanges } from '../../../dev/testing/renderApp';
 import {
   completeWithPhoto,
-  pressPunchItem,
-  renderTurn,
+  fillField,
+  pressButton,
+  pressCheckbox,
+  pressControl,
   selectReason,
-  sendChanges,
-} from '../../../dev/testing/punchSteps';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+} from '../../../dev/testing/userActions';
 
 const TWO_PHOTOS = { isDenied: false, photoUris: ['file:///cache/1.jpg', 'file:///cache/2.jpg'] };
 const DENIED = { isDenied: true, photoUris: [] };
@@ -23,8 +24,8 @@ beforeEach(() => {
 });
 
 async function openEvidenceSheet() {
-  const app = await renderTurn(team, team.tech, turn);
-  await pressPunchItem(/Check under sink/);
+  const app = await renderTurnDetail(team, team.tech, turn);
+  await pressCheckbox(/Check under sink/);
   await screen.findByText('Proof required');
   return { ...app, photoPicker: app.adapters.photoPicker };
 }
@@ -126,7 +127,7 @@ describe('photos', () => {
   });
 
   it('deletes the stored photo on Undo', async () => {
-    const { adapters } = await renderTurn(team, team.tech, turn);
+    const { adapters } = await renderTurnDetail(team, team.tech, turn);
     await completeWithPhoto();
 
     await pressButton('Undo');
@@ -137,9 +138,9 @@ describe('photos', () => {
 
   it('adds a photo to a done item', async () => {
     team.server.applyMutation(team.tech, 'completePunchItem', buildCompletionArgs(turn, 0));
-    const app = await renderTurn(team, team.tech, turn);
+    const app = await renderTurnDetail(team, team.tech, turn);
 
-    await pressPunchItem(/Run the disposal/);
+    await pressCheckbox(/Run the disposal/);
     await pressButton('Add photos');
     await pressButton('Take photo');
     await pressButton('Save');
@@ -154,11 +155,11 @@ describe('photos', () => {
 
 describe('a denied permission', () => {
   it('links to the system settings', async () => {
-    const { user, photoPicker } = await openEvidenceSheet();
+    const { photoPicker } = await openEvidenceSheet();
     photoPicker.takePhoto.mockResolvedValue(DENIED);
     await pressButton('Take photo');
 
-    await user.press(await screen.findByRole('link', { name: /^Allow access in Settings/ }));
+    await pressControl('link', /^Allow access in Settings/);
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });

@@ -7,8 +7,8 @@ import { buildInspection } from '@keyturn/domain/test/support/inspectionBuilders
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { pressPunchItem, renderTurn, sendChanges } from '../../../dev/testing/punchSteps';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { renderTurnDetail, sendChanges } from '../../../dev/testing/renderApp';
+import { fillField, pressButton, pressCheckbox } from '../../../dev/testing/userActions';
 import { PunchRowLayout } from './PunchRowLayout';
 
 jest.mock('expo-haptics', () => ({
@@ -50,7 +50,7 @@ describe('the list', () => {
     });
     team.server.applyMutation(team.tech, 'completePunchItem', buildCompletionArgs(turn, 0));
 
-    await renderTurn(team, team.tech, turn);
+    await renderTurnDetail(team, team.tech, turn);
 
     const headerTexts = screen
       .getAllByText(/^(Kitchen|Bathroom|\d of \d)$/)
@@ -59,13 +59,13 @@ describe('the list', () => {
   });
 
   it('shows the access note', async () => {
-    await renderTurn(team, team.tech, team.createTurn({ accessNote: 'Lockbox 4471' }));
+    await renderTurnDetail(team, team.tech, team.createTurn({ accessNote: 'Lockbox 4471' }));
 
     expect(screen.getByText('Access: Lockbox 4471')).toBeOnTheScreen();
   });
 
   it('names the next step when it is empty', async () => {
-    await renderTurn(team, team.tech, team.createTurn({ punchItems: [] }));
+    await renderTurnDetail(team, team.tech, team.createTurn({ punchItems: [] }));
 
     expect(screen.getByText('Add what this unit needs with the Item button.')).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('the list', () => {
     ]);
     for (const { type, args } of mutations) team.server.applyMutation(team.manager, type, args);
 
-    await renderTurn(team, team.tech, turn);
+    await renderTurnDetail(team, team.tech, turn);
 
     expect(screen.getByText('Failed inspection: Gap along the wall')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Open photo/ })).toBeOnTheScreen();
@@ -86,10 +86,10 @@ describe('the list', () => {
 
 describe('completing an item', () => {
   it('shows who and when, in the same position, without a connection', async () => {
-    await renderTurn(team, team.tech, team.createTurn());
+    await renderTurnDetail(team, team.tech, team.createTurn());
     team.server.setOnline(false);
 
-    await pressPunchItem('Run the disposal');
+    await pressCheckbox('Run the disposal');
 
     const doneRow = await screen.findByRole('checkbox', { checked: true });
     expect(doneRow).toHaveAccessibleName(/^Run the disposal, Luis Ortega · \d+:\d\d [AP]M$/);
@@ -97,7 +97,7 @@ describe('completing an item', () => {
   });
 
   it('does not open the details of the item on the second tap of a double tap', async () => {
-    await renderTurn(team, team.tech, team.createTurn());
+    await renderTurnDetail(team, team.tech, team.createTurn());
 
     fireEvent.press(screen.getByText('Run the disposal'), { timeStamp: 1000 });
     fireEvent.press(await screen.findByRole('checkbox', { checked: true }), { timeStamp: 1200 });
@@ -107,9 +107,9 @@ describe('completing an item', () => {
   });
 
   it('gives a light haptic', async () => {
-    await renderTurn(team, team.tech, team.createTurn());
+    await renderTurnDetail(team, team.tech, team.createTurn());
 
-    await pressPunchItem('Run the disposal');
+    await pressCheckbox('Run the disposal');
 
     await screen.findByText('Run the disposal: done');
     expect(impactAsync.mock.calls).toEqual([['light']]);
@@ -117,8 +117,8 @@ describe('completing an item', () => {
 
   it('sends nothing after Undo', async () => {
     const turn = team.createTurn();
-    const app = await renderTurn(team, team.tech, turn);
-    await pressPunchItem('Run the disposal');
+    const app = await renderTurnDetail(team, team.tech, turn);
+    await pressCheckbox('Run the disposal');
 
     await pressButton('Undo');
     await sendChanges(app);
@@ -128,7 +128,7 @@ describe('completing an item', () => {
   });
 
   it('queues one mutation for a second tap during a slow save', async () => {
-    const app = await renderTurn(team, team.tech, team.createTurn());
+    const app = await renderTurnDetail(team, team.tech, team.createTurn());
     team.server.setOnline(false);
     const row = screen.getByRole('checkbox', { name: 'Run the disposal' });
 
@@ -152,10 +152,10 @@ describe('completing an item', () => {
       'completePunchItem',
       buildCompletionArgs(turn, 1, { evidence: buildPhotoEvidence() }),
     );
-    const app = await renderTurn(team, team.serviceManager, turn);
+    const app = await renderTurnDetail(team, team.serviceManager, turn);
     PunchRowLayout.mockClear();
 
-    await pressPunchItem('Run the disposal');
+    await pressCheckbox('Run the disposal');
     await sendChanges(app);
 
     const renderedLabels = new Set(PunchRowLayout.mock.calls.map(([{ item }]) => item.label));
@@ -167,7 +167,7 @@ describe('completing an item', () => {
 describe('changing the list', () => {
   it('lets a Tech add an item', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const app = await renderTurn(team, team.tech, turn);
+    const app = await renderTurnDetail(team, team.tech, turn);
 
     await pressButton('Add punch item');
     await fillField('Item', 'Patch the closet wall');
@@ -182,9 +182,9 @@ describe('changing the list', () => {
   });
 
   it('lets an SM reopen a done item', async () => {
-    await renderTurn(team, team.serviceManager, createTurnWithDoneItem());
+    await renderTurnDetail(team, team.serviceManager, createTurnWithDoneItem());
 
-    await pressPunchItem(/Run the disposal/);
+    await pressCheckbox(/Run the disposal/);
     await pressButton(/^Reopen/);
 
     expect(await screen.findByRole('checkbox', { checked: false })).toHaveAccessibleName(
@@ -193,7 +193,7 @@ describe('changing the list', () => {
   });
 
   it('lets an SM remove an open item after a confirmation', async () => {
-    await renderTurn(
+    await renderTurnDetail(
       team,
       team.serviceManager,
       team.createTurn({ punchItems: [buildChecklistItem()] }),
@@ -207,9 +207,9 @@ describe('changing the list', () => {
   });
 
   it('offers a Tech neither Reopen nor Remove', async () => {
-    await renderTurn(team, team.tech, createTurnWithDoneItem());
+    await renderTurnDetail(team, team.tech, createTurnWithDoneItem());
 
-    await pressPunchItem(/Run the disposal/);
+    await pressCheckbox(/Run the disposal/);
 
     await screen.findByRole('button', { name: 'Add photos' });
     expect(screen.queryByRole('button', { name: /^(Reopen|Remove)/ })).toBeNull();
@@ -220,7 +220,7 @@ describe('a locked list', () => {
   it('tells a Tech whose turn it is', async () => {
     const otherTech = team.server.addMember({ role: 'Tech', propertyIds: [team.property.id] });
 
-    await renderTurn(team, otherTech, team.createTurn());
+    await renderTurnDetail(team, otherTech, team.createTurn());
 
     expect(screen.getByText(/^This unit is assigned to Luis Ortega\./)).toBeOnTheScreen();
   });
@@ -229,7 +229,7 @@ describe('a locked list', () => {
     const turn = team.createTurn();
     team.server.applyMutation(team.manager, 'cancelTurn', { turnId: turn.id });
 
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     expect(
       screen.getByText('This turn was cancelled, so its punch list is closed.'),
@@ -237,9 +237,9 @@ describe('a locked list', () => {
   });
 
   it('shows an RM the details of a tapped item instead of completing it', async () => {
-    await renderTurn(team, team.regionalManager, team.createTurn());
+    await renderTurnDetail(team, team.regionalManager, team.createTurn());
 
-    await pressPunchItem('Run the disposal');
+    await pressCheckbox('Run the disposal');
 
     expect(await screen.findByText('Not done yet')).toBeOnTheScreen();
   });
@@ -248,7 +248,7 @@ describe('a locked list', () => {
     const turn = team.createTurn();
     team.server.updateWorkspace({ subscriptionState: 'lapsed' });
 
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
     expect(screen.queryByRole('button', { name: /^(Add punch item|Options for)/ })).toBeNull();

@@ -2,8 +2,8 @@ import { buildVendorArgs, getRelativeDate } from '@keyturn/domain/test/support/a
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { assignVendor, flagStalls } from '../../../dev/testing/scheduleSteps';
+import { renderTurnDetail } from '../../../dev/testing/renderApp';
+import { assignVendor, flagStalls } from '../../../dev/testing/turnFixtures';
 import { fillField, pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;
@@ -15,8 +15,7 @@ beforeEach(() => {
 });
 
 function openVendorsTab(member = team.serviceManager) {
-  const route = ['TurnDetail', { turnId: turn.id, tab: 'vendors' }];
-  return renderApp({ server: team.server, member, route });
+  return renderTurnDetail(team, member, turn, 'vendors');
 }
 
 const listAssignments = () => team.server.workspace.getTurnState(turn.id).vendorAssignments;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { fillFields, pressControl } from '../../../dev/testing/formActions';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
 import { listRequestBodies, stubRouteError } from '../../../dev/testing/stubRoutes';
+import { fillFields, pressButton } from '../../../dev/testing/userActions';
 
 const INVITE_URL = 'keyturn://invites/a1-B2_c3';
 
@@ -25,7 +25,7 @@ function openLink(url) {
 }
 
 async function acceptInvite() {
-  await pressControl('Accept invite');
+  await pressButton('Accept invite');
   await screen.findByRole('tab', { name: 'Board' });
   await waitForTransition();
   return server.requests.find(({ route }) => route === 'POST /invites/accept');
@@ -51,10 +51,10 @@ describe('AcceptInviteScreen', () => {
 
   it('reads the token of a pasted https link', async () => {
     await renderApp({ server });
-    await pressControl('Join with an invite link');
+    await pressButton('Join with an invite link');
     await fillFields({ 'Invite link': ' <https://keyturn.example/invites/a1-B2_c3?source=mail> ' });
 
-    await pressControl('Continue');
+    await pressButton('Continue');
 
     await screen.findByText('Lakeside Homes');
     expect(listRequestBodies(server, 'POST /invites/preview')).toEqual([{ token: 'a1-B2_c3' }]);
@@ -62,10 +62,10 @@ describe('AcceptInviteScreen', () => {
 
   it('refuses pasted text that is not an invite link', async () => {
     await renderApp({ server });
-    await pressControl('Join with an invite link');
+    await pressButton('Join with an invite link');
     await fillFields({ 'Invite link': 'https://keyturn.example/' });
 
-    await pressControl('Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText(/^That isn't an invite link/)).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('AcceptInviteScreen', () => {
     server.handleRoute('POST /auth/code/request', () => undefined);
     await renderApp({ server });
     await openLink(INVITE_URL);
-    await pressControl('E-mail me a code instead');
+    await pressButton('E-mail me a code instead');
     await fillFields({ '6-digit code': '123456' });
 
     const { body } = await acceptInvite();
@@ -110,9 +110,9 @@ describe('AcceptInviteScreen', () => {
   it('reopens the invite after another user signs out', async () => {
     await renderApp({ server, member: manager });
     await openLink(INVITE_URL);
-    await pressControl('Sign out to accept');
+    await pressButton('Sign out to accept');
 
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText(/^You already have a Keyturn account/)).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('AcceptInviteScreen', () => {
     await screen.findByText("Can't reach server, try again");
     server.setOnline(true);
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Lakeside Homes')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { fillFields, pressControl } from '../../../dev/testing/formActions';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
 import { listRequestBodies, stubRouteError } from '../../../dev/testing/stubRoutes';
+import { fillFields, pressButton } from '../../../dev/testing/userActions';
 
 const CREDENTIALS = { 'E-mail': ' priya@example.com ', Password: 'correct horse' };
 const SIGN_UP_NAMES = { 'Your name': 'Priya Shah', 'Workspace name': 'Northgate Living' };
@@ -17,8 +17,8 @@ async function findBoardTab() {
 
 async function requestCode(buttonName) {
   await fillFields({ 'E-mail': 'priya@example.com' });
-  await pressControl(buttonName);
-  await pressControl('Send code');
+  await pressButton(buttonName);
+  await pressButton('Send code');
 }
 
 beforeEach(async () => {
@@ -34,7 +34,7 @@ describe('sign-in with a password', () => {
   it('trims the address and opens the Board', async () => {
     await fillFields(CREDENTIALS);
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(await findBoardTab()).toBeSelected();
     expect(listRequestBodies(server, 'POST /auth/login')).toEqual([
@@ -45,7 +45,7 @@ describe('sign-in with a password', () => {
   it('shows a 401 at the password field until the password is edited', async () => {
     stubRouteError(server, 'POST /auth/login', { status: 401, code: 'invalid_credentials' });
     await fillFields(CREDENTIALS);
-    await pressControl('Sign in');
+    await pressButton('Sign in');
     await screen.findByText("That e-mail and password don't match.");
 
     await fillFields({ Password: 'another guess' });
@@ -57,7 +57,7 @@ describe('sign-in with a password', () => {
     server.setOnline(false);
     await fillFields(CREDENTIALS);
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(await screen.findByText("Can't reach server, try again")).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
@@ -66,7 +66,7 @@ describe('sign-in with a password', () => {
   it('names each invalid field', async () => {
     await fillFields({ 'E-mail': 'priya' });
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(
       await screen.findByText('Enter an e-mail address like name@example.com.'),
@@ -80,7 +80,7 @@ describe('sign-in with a code', () => {
     await requestCode('E-mail me a code');
     await fillFields({ '6-digit code': '123 456' });
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(await findBoardTab()).toBeSelected();
     expect(listRequestBodies(server, 'POST /auth/code/verify')).toEqual([
@@ -93,7 +93,7 @@ describe('sign-in with a code', () => {
     await requestCode('E-mail me a code');
     await fillFields({ '6-digit code': '000000' });
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(await screen.findByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('sign-in with a code', () => {
   it('sends a new code on request', async () => {
     await requestCode('E-mail me a code');
 
-    await pressControl('Send a new code');
+    await pressButton('Send a new code');
 
     await screen.findByText('A new code is on its way.');
     expect(listRequestBodies(server, 'POST /auth/code/request')).toHaveLength(2);
@@ -111,10 +111,10 @@ describe('sign-in with a code', () => {
     stubRouteError(server, 'POST /auth/code/verify', { status: 404, code: 'account_not_found' });
     await requestCode('E-mail me a code');
     await fillFields({ '6-digit code': '123456' });
-    await pressControl('Sign in');
+    await pressButton('Sign in');
     await fillFields(SIGN_UP_NAMES);
 
-    await pressControl('Start free trial');
+    await pressButton('Start free trial');
 
     await findBoardTab();
     expect(listRequestBodies(server, 'POST /auth/signup')).toMatchObject([
@@ -126,7 +126,7 @@ describe('sign-in with a code', () => {
     await requestCode('Forgot password');
     await fillFields({ '6-digit code': '123456', 'New password': 'a new password' });
 
-    await pressControl('Save and sign in');
+    await pressButton('Save and sign in');
 
     await findBoardTab();
     expect(listRequestBodies(server, 'POST /auth/code/verify')).toEqual([
@@ -137,14 +137,14 @@ describe('sign-in with a code', () => {
 
 describe('sign-up', () => {
   beforeEach(async () => {
-    await pressControl('Create a workspace');
+    await pressButton('Create a workspace');
     await fillFields({ ...SIGN_UP_NAMES, ...CREDENTIALS });
   });
 
   it('refuses a password of 7 characters', async () => {
     await fillFields({ Password: '1234567' });
 
-    await pressControl('Start free trial');
+    await pressButton('Start free trial');
 
     expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
@@ -152,16 +152,16 @@ describe('sign-up', () => {
   it('reports an address that has an account', async () => {
     stubRouteError(server, 'POST /auth/signup', { status: 409, code: 'email_taken' });
 
-    await pressControl('Start free trial');
+    await pressButton('Start free trial');
 
     expect(await screen.findByText(/^This address already has an account/)).toBeOnTheScreen();
   });
 
   it('omits a typed password once the user chooses a code', async () => {
-    await pressControl('E-mail me a code instead');
+    await pressButton('E-mail me a code instead');
     await fillFields({ '6-digit code': '123456' });
 
-    await pressControl('Start free trial');
+    await pressButton('Start free trial');
 
     await findBoardTab();
     expect(listRequestBodies(server, 'POST /auth/signup')).toEqual([
@@ -176,18 +176,18 @@ describe('sign-up', () => {
   });
 
   it('names a corrected address only once a code was sent to it', async () => {
-    await pressControl('E-mail me a code instead');
+    await pressButton('E-mail me a code instead');
     await screen.findByText('Send a new code');
     await fillFields({ 'E-mail': 'priya@example.org' });
     expect(screen.getByText(/^Sent to priya@example\.com/)).toBeOnTheScreen();
 
-    await pressControl('Send a new code');
+    await pressButton('Send a new code');
 
     expect(await screen.findByText(/^Sent to priya@example\.org/)).toBeOnTheScreen();
   });
 
   it('asks before it discards the form', async () => {
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

@@ -10,6 +10,13 @@ import { BackHandler } from 'react-native';
 import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { listUnitTitles } from '../../../dev/testing/screenQueries';
+import {
+  fillField,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+} from '../../../dev/testing/userActions';
 
 let team;
 beforeEach(() => {
@@ -18,10 +25,6 @@ beforeEach(() => {
 
 function renderBoard(member = team.manager) {
   return renderApp({ server: team.server, member });
-}
-
-function listCardTitles() {
-  return screen.queryAllByText(/^Unit \w+$/).map(({ children }) => children.join(''));
 }
 
 describe('a Board card', () => {
@@ -107,7 +110,7 @@ describe('a Board card', () => {
     await renderBoard();
 
     expect(screen.getByRole('radio', { name: 'All 600' })).toBeOnTheScreen();
-    expect(listCardTitles().length).toBeLessThan(100);
+    expect(listUnitTitles().length).toBeLessThan(100);
   });
 });
 
@@ -128,60 +131,60 @@ describe('the Board filters', () => {
   });
 
   it('show the turns of the selected urgency tile', async () => {
-    const { user } = await renderBoard();
+    await renderBoard();
 
-    await user.press(screen.getByRole('checkbox', { name: 'On track: 2' }));
+    await pressCheckbox('On track: 2');
 
-    expect(listCardTitles().sort()).toEqual(['Unit 204', 'Unit 305']);
+    expect(listUnitTitles().sort()).toEqual(['Unit 204', 'Unit 305']);
   });
 
   it('show the turns of the selected phase', async () => {
-    const { user } = await renderBoard();
+    await renderBoard();
 
-    await user.press(screen.getByRole('radio', { name: 'In progress' }));
+    await selectOption('In progress');
 
-    expect(listCardTitles()).toEqual(['Unit 204']);
+    expect(listUnitTitles()).toEqual(['Unit 204']);
   });
 
   it('show the turns of the selected property', async () => {
-    const { user } = await renderBoard();
+    await renderBoard();
 
-    await user.press(screen.getByRole('button', { name: 'Board, All properties' }));
-    await user.press(screen.getByRole('radio', { name: 'Maple Row' }));
+    await pressButton('Board, All properties');
+    await selectOption('Maple Row');
 
-    expect(listCardTitles()).toEqual(['Unit 305']);
+    expect(listUnitTitles()).toEqual(['Unit 305']);
   });
 
   it('start on the own turns of a tech', async () => {
     await renderBoard(team.tech);
 
-    expect(listCardTitles()).toEqual(['Unit 204']);
+    expect(listUnitTitles()).toEqual(['Unit 204']);
   });
 
   it('do not limit a search', async () => {
-    const { user } = await renderBoard(team.tech);
+    await renderBoard(team.tech);
 
-    await user.press(screen.getByRole('button', { name: 'Search' }));
-    await user.paste(screen.getByLabelText('Search by unit'), 'unit 10');
+    await pressButton('Search');
+    await fillField('Search by unit', 'unit 10');
 
-    expect(listCardTitles()).toEqual(['Unit 101']);
+    expect(listUnitTitles()).toEqual(['Unit 101']);
   });
 
   it('can be cleared from the no-match state', async () => {
-    const { user } = await renderBoard();
-    await user.press(screen.getByRole('radio', { name: 'Inspection' }));
+    await renderBoard();
+    await selectOption('Inspection');
 
-    await user.press(screen.getByRole('button', { name: 'Show all turns' }));
+    await pressButton('Show all turns');
 
-    expect(listCardTitles()).toHaveLength(3);
+    expect(listUnitTitles()).toHaveLength(3);
   });
 
   it('apply to the make-ready sheet', async () => {
-    const { user, adapters } = await renderBoard();
-    await user.press(screen.getByRole('radio', { name: 'In progress' }));
+    const { adapters } = await renderBoard();
+    await selectOption('In progress');
 
-    await user.press(screen.getByRole('button', { name: 'More options' }));
-    await user.press(screen.getByRole('button', { name: /^Print make-ready sheet/ }));
+    await pressButton('More options');
+    await pressButton(/^Print make-ready sheet/);
 
     const [[html]] = adapters.printer.printHtml.mock.calls;
     expect(html).toContain('Cedar Court');
@@ -215,9 +218,9 @@ describe('the Board controls', () => {
   });
 
   it('close the search on the hardware back button', async () => {
-    const { user } = await renderBoard();
+    await renderBoard();
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await user.press(screen.getByRole('button', { name: 'Search' }));
+    await pressButton('Search');
     const [, pressBackButton] = addEventListener.mock.lastCall;
 
     await act(async () => pressBackButton());
@@ -233,9 +236,9 @@ describe('the Board controls', () => {
   });
 
   it('give a regional manager a menu without Import', async () => {
-    const { user } = await renderBoard(team.regionalManager);
+    await renderBoard(team.regionalManager);
 
-    await user.press(screen.getByRole('button', { name: 'More options' }));
+    await pressButton('More options');
 
     expect(screen.getByRole('button', { name: 'Insights' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();

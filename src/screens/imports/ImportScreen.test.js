@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
+import { pressButton, pressCheckbox, selectOption } from '../../../dev/testing/userActions';
 
 function buildRow(overrides) {
   return {
@@ -43,30 +44,27 @@ async function renderImport(previewOverrides) {
   server.handleRoute('POST /imports/preview', handlePreview);
   const app = await renderApp({ server, member: serviceManager, route: ['Import'] });
 
-  const pressControl = async (role, name) =>
-    app.user.press(await screen.findByRole(role, { name }));
-
   async function chooseFile(size = 100) {
     app.adapters.filePicker.pickFile.mockResolvedValue({
       name: 'move-outs.csv',
       size,
       uploadPart: 'contents',
     });
-    await pressControl('button', 'Choose a file');
+    await pressButton('Choose a file');
   }
 
   const getLastRequestField = (name) => handlePreview.mock.lastCall[0].body.get(name);
-  return { ...app, server, handlePreview, pressControl, chooseFile, getLastRequestField };
+  return { ...app, server, handlePreview, chooseFile, getLastRequestField };
 }
 
 it('creates turns for the selected rows only', async () => {
-  const { server, chooseFile, pressControl, syncNow } = await renderImport({
+  const { server, chooseFile, syncNow } = await renderImport({
     rows: [buildRow(), buildRow({ rowNumber: 3, unit: '102' })],
   });
   await chooseFile();
 
-  await pressControl('checkbox', /^Unit 101, New/);
-  await pressControl('button', 'Import 1 turn');
+  await pressCheckbox(/^Unit 101, New/);
+  await pressButton('Import 1 turn');
   await waitForTransition();
   await syncNow();
 
@@ -76,11 +74,11 @@ it('creates turns for the selected rows only', async () => {
 });
 
 it('confirms a preview after the connection is lost', async () => {
-  const { server, chooseFile, pressControl, syncNow } = await renderImport();
+  const { server, chooseFile, syncNow } = await renderImport();
   await chooseFile();
   server.setOnline(false);
 
-  await pressControl('button', 'Import 1 turn');
+  await pressButton('Import 1 turn');
   await waitForTransition();
   await syncNow();
 
@@ -110,13 +108,13 @@ it('shows the value of an unreadable date', async () => {
 });
 
 it('plans the rows of an unknown property name once the user matches it', async () => {
-  const { chooseFile, pressControl } = await renderImport({
+  const { chooseFile } = await renderImport({
     rows: [buildRow({ property: 'CC-01' })],
   });
   await chooseFile();
 
-  await pressControl('button', 'Property, 1 name has no match');
-  await pressControl('radio', 'Cedar Court');
+  await pressButton('Property, 1 name has no match');
+  await selectOption('Cedar Court');
 
   expect(
     await screen.findByRole('checkbox', { name: /^Unit 101, New, Cedar Court/ }),
@@ -134,25 +132,25 @@ it('asks for the property of unlabelled rows in a file that labels others', asyn
 });
 
 it('reads the file again with a corrected mapping', async () => {
-  const { chooseFile, pressControl, getLastRequestField } = await renderImport();
+  const { chooseFile, getLastRequestField } = await renderImport();
   await chooseFile();
 
-  await pressControl('button', /^Columns/);
-  await pressControl('button', 'Move-out: Move-out');
-  await pressControl('radio', 'Keys due');
-  await pressControl('button', 'Apply');
+  await pressButton(/^Columns/);
+  await pressButton('Move-out: Move-out');
+  await selectOption('Keys due');
+  await pressButton('Apply');
 
   expect(JSON.parse(getLastRequestField('mapping'))).toMatchObject({ unit: 0, moveOutDate: 2 });
 });
 
 it('reads the file again with the day first', async () => {
-  const { chooseFile, pressControl, getLastRequestField } = await renderImport({
+  const { chooseFile, getLastRequestField } = await renderImport({
     isDateOrderAssumed: true,
   });
   await chooseFile();
 
-  await pressControl('button', /Assumed month first/);
-  await pressControl('radio', /^Day first/);
+  await pressButton(/Assumed month first/);
+  await selectOption(/^Day first/);
 
   expect(getLastRequestField('dateOrder')).toBe('dayFirst');
 });

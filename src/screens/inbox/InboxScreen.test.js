@@ -6,8 +6,8 @@ import {
   decideExtension,
   flagStalls,
   requestExtension,
-} from '../../../dev/testing/scheduleSteps';
-import { pressButton } from '../../../dev/testing/userActions';
+} from '../../../dev/testing/turnFixtures';
+import { pressButton, pressCheckbox } from '../../../dev/testing/userActions';
 
 let team;
 let turn;
@@ -132,12 +132,12 @@ describe('notification toasts', () => {
   });
 
   it('leaves an Undo toast in place', async () => {
-    const { user, syncNow } = await renderApp({
+    const { syncNow } = await renderApp({
       server: team.server,
       member: team.tech,
       route: ['TurnDetail', { turnId: turn.id }],
     });
-    await user.press(screen.getByRole('checkbox', { name: /^Run the disposal/ }));
+    await pressCheckbox(/^Run the disposal/);
     await screen.findByText('Undo');
 
     team.createTurn({ unit: '310' });

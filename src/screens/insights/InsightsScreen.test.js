@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { addFinishedTurn } from '../../../dev/testing/addFinishedTurn';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { addFinishedTurn } from '../../../dev/testing/turnFixtures';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 /** Opens Insights on a regional manager's phone that holds only summaries and is offline. */
 async function renderInsights() {
@@ -26,19 +27,19 @@ it.each([
   ['Cedar Court, 6.5 days · 50% on time', /^Unit 101.*5 days$/],
   ['Brightline Painting, Late on 1 of 2 jobs', /^Unit 102.*2 days late$/],
 ])('opens the turns behind "%s"', async (figureName, expectedRowName) => {
-  const { user } = await renderInsights();
+  await renderInsights();
 
-  await user.press(screen.getByRole('button', { name: figureName }));
+  await pressButton(figureName);
 
   expect(await screen.findByRole('button', { name: expectedRowName })).toBeOnTheScreen();
 });
 
 it('recomputes the figures for a shorter period', async () => {
-  const { user } = await renderInsights();
+  await renderInsights();
 
-  await user.press(screen.getByRole('button', { name: 'Period and property' }));
-  await user.press(await screen.findByRole('radio', { name: 'Last 30 days' }));
-  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('Period and property');
+  await selectOption('Last 30 days');
+  await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Ready on time: 100%' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createInspectionScenario } from '../../../dev/testing/createInspectionScenario';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/userActions';
+import { pressButton, selectOption, selectTab } from '../../../dev/testing/userActions';
 import { ResultSelector } from '../../components/inspections/ResultSelector';
 
 // Every render of a checklist row renders its selector, so the spy counts row renders.
@@ -40,23 +40,23 @@ function typeNote(text) {
 
 describe('results', () => {
   it('resumes a result that was tapped offline before a restart', async () => {
-    const { server, user, restartApp } = await renderDraft([OVEN]);
+    const { server, restartApp } = await renderDraft([OVEN]);
     server.setOnline(false);
-    await user.press(screen.getByRole('radio', { name: 'N/A: Oven' }));
+    await selectOption('N/A: Oven');
     await screen.findByText('Offline – 1 change pending');
 
     await restartApp();
-    await user.press(screen.getByRole('tab', { name: 'Inspections' }));
-    await user.press(await screen.findByRole('button', { name: 'Continue inspection' }));
+    await selectTab('Inspections');
+    await pressButton('Continue inspection');
 
     expect(await screen.findByRole('radio', { name: 'N/A: Oven' })).toBeChecked();
   });
 
   it('re-renders only the tapped row, also when the server confirms it', async () => {
-    const { user, syncNow } = await renderDraft([OVEN, { ...SINK, photoCount: 1 }]);
+    const { syncNow } = await renderDraft([OVEN, { ...SINK, photoCount: 1 }]);
     ResultSelector.mockClear();
 
-    await user.press(screen.getByRole('radio', { name: 'Pass: Oven' }));
+    await selectOption('Pass: Oven');
     await syncNow();
 
     expect(ResultSelector.mock.calls.map(([{ item }]) => item.label)).toEqual(['Oven']);
@@ -121,10 +121,10 @@ describe('photos', () => {
   });
 
   it('removes the chosen photo', async () => {
-    const { user, syncNow, getTurnState } = await renderDraft([{ ...OVEN, photoCount: 2 }]);
+    const { syncNow, getTurnState } = await renderDraft([{ ...OVEN, photoCount: 2 }]);
 
     await pressButton('Remove a photo: Oven');
-    await user.press(await screen.findByRole('radio', { name: 'Photo 1' }));
+    await selectOption('Photo 1');
     await pressButton('Remove photo');
     await syncNow();
 

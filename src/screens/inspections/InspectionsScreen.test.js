@@ -2,19 +2,16 @@ import { buildPropertyArgs, getRelativeDate } from '@keyturn/domain/test/support
 import { screen } from '@testing-library/react-native';
 import { createInspectionScenario } from '../../../dev/testing/createInspectionScenario';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/userActions';
+import { listUnitTitles } from '../../../dev/testing/screenQueries';
+import { fillField, pressButton, selectOption, selectTab } from '../../../dev/testing/userActions';
 
 const TEMPLATE = [{ area: 'Kitchen', label: 'Oven' }];
 
 async function renderTab(scenario, member = scenario.tech) {
   const app = await renderApp({ server: scenario.server, member });
-  await app.user.press(screen.getByRole('tab', { name: 'Inspections' }));
+  await selectTab('Inspections');
   await waitForTransition();
-  return { ...app };
-}
-
-function listUnits() {
-  return screen.queryAllByText(/^Unit \w+$/).map((element) => element.props.children);
+  return app;
 }
 
 describe('Inspections tab', () => {
@@ -28,7 +25,7 @@ describe('Inspections tab', () => {
 
     await renderTab(scenario);
 
-    expect(listUnits()).toEqual(['Unit 3', 'Unit 2', 'Unit 1']);
+    expect(listUnitTitles()).toEqual(['Unit 3', 'Unit 2', 'Unit 1']);
   });
 
   it('lists a unit with a draft ahead of an overdue one', async () => {
@@ -38,18 +35,18 @@ describe('Inspections tab', () => {
 
     await renderTab(scenario);
 
-    expect(listUnits()).toEqual(['Unit 204', 'Unit 1']);
+    expect(listUnitTitles()).toEqual(['Unit 204', 'Unit 1']);
   });
 
   it.each(['2b', 'Unit 12B'])('finds unit 12B by the query "%s"', async (query) => {
     const scenario = createInspectionScenario();
     scenario.createTurn({ unit: '12B' });
-    const { user } = await renderTab(scenario);
+    await renderTab(scenario);
 
     await pressButton('Search');
-    await user.paste(screen.getByLabelText('Search by unit'), query);
+    await fillField('Search by unit', query);
 
-    expect(listUnits()).toEqual(['Unit 12B']);
+    expect(listUnitTitles()).toEqual(['Unit 12B']);
   });
 
   it('filters by property', async () => {
@@ -60,12 +57,12 @@ describe('Inspections tab', () => {
       buildPropertyArgs({ name: 'Maple Row' }),
     );
     scenario.createTurn({ unit: '118', propertyId: property.id, techId: null });
-    const { user } = await renderTab(scenario, scenario.manager);
+    await renderTab(scenario, scenario.manager);
 
     await pressButton('Inspections, All properties');
-    await user.press(await screen.findByRole('radio', { name: 'Maple Row' }));
+    await selectOption('Maple Row');
 
-    expect(listUnits()).toEqual(['Unit 118']);
+    expect(listUnitTitles()).toEqual(['Unit 118']);
   });
 
   it("offers a tech no inspection of another tech's unit", async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createInspectionScenario } from '../../../dev/testing/createInspectionScenario';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const PASSED_SINK = { label: 'Sink', result: 'pass' };
 const FAILED_OVEN = { label: 'Oven', result: 'fail', note: 'Grease' };
@@ -18,9 +19,9 @@ async function renderReport(items) {
 }
 
 it('shares a PDF under a descriptive file name', async () => {
-  const { user, printer } = await renderReport([FAILED_OVEN]);
+  const { printer } = await renderReport([FAILED_OVEN]);
 
-  await user.press(screen.getByRole('button', { name: 'Share as PDF' }));
+  await pressButton('Share as PDF');
 
   await waitFor(() =>
     expect(printer.sharePdf).toHaveBeenCalledWith(
@@ -31,9 +32,9 @@ it('shares a PDF under a descriptive file name', async () => {
 });
 
 it('prints, and says so, when a photo is missing', async () => {
-  const { user, printer } = await renderReport([{ ...FAILED_OVEN, photoCount: 1 }]);
+  const { printer } = await renderReport([{ ...FAILED_OVEN, photoCount: 1 }]);
 
-  await user.press(screen.getByRole('button', { name: 'Print' }));
+  await pressButton('Print');
 
   expect(
     await screen.findByText("1 photo wasn't available when this report was made."),
@@ -44,7 +45,7 @@ it('prints, and says so, when a photo is missing', async () => {
 it('inlines a photo that was taken offline', async () => {
   const { server, tech, recordInspection } = createInspectionScenario();
   const params = recordInspection([{ ...FAILED_OVEN, photoRequired: true }], { isDraft: true });
-  const { user, adapters } = await renderApp({
+  const { adapters } = await renderApp({
     server,
     member: tech,
     route: ['Inspection', params],
@@ -52,9 +53,9 @@ it('inlines a photo that was taken offline', async () => {
   adapters.printer.encodePhoto = async () => 'data:image/jpeg;base64,AAAA';
   server.setOnline(false);
 
-  await user.press(screen.getByRole('button', { name: 'Take photo: Oven' }));
-  await user.press(await screen.findByRole('button', { name: 'Finish inspection' }));
-  await user.press(await screen.findByRole('button', { name: 'Print' }));
+  await pressButton('Take photo: Oven');
+  await pressButton('Finish inspection');
+  await pressButton('Print');
 
   await waitFor(() =>
     expect(adapters.printer.printHtml).toHaveBeenCalledWith(
@@ -64,18 +65,18 @@ it('inlines a photo that was taken offline', async () => {
 });
 
 it('shows a failure to make the PDF', async () => {
-  const { user, printer } = await renderReport([PASSED_SINK]);
+  const { printer } = await renderReport([PASSED_SINK]);
   printer.sharePdf.mockRejectedValue(new Error('No space left on device'));
 
-  await user.press(screen.getByRole('button', { name: 'Share as PDF' }));
+  await pressButton('Share as PDF');
 
   expect(await screen.findByText("Couldn't make the report. Please try again.")).toBeOnTheScreen();
 });
 
 it('re-checks only the failed items', async () => {
-  const { user } = await renderReport([FAILED_OVEN, PASSED_SINK]);
+  await renderReport([FAILED_OVEN, PASSED_SINK]);
 
-  await user.press(screen.getByRole('button', { name: 'Re-check failed items' }));
+  await pressButton('Re-check failed items');
 
   expect(await screen.findByText('Failed last time: Grease')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Pass: Sink');

@@ -5,14 +5,8 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
-import {
-  completeWithPhoto,
-  pressPunchItem,
-  renderTurn,
-  sendChanges,
-} from '../../../dev/testing/punchSteps';
-import { pressButton } from '../../../dev/testing/userActions';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, renderTurnDetail, sendChanges } from '../../../dev/testing/renderApp';
+import { completeWithPhoto, pressButton, pressCheckbox } from '../../../dev/testing/userActions';
 import { selectSession, sessionStarted } from '../../store/slices/sessionSlice';
 
 const UPLOAD_ROUTE = 'POST /evidence/:id/photo';
@@ -99,8 +93,8 @@ describe('the viewer', () => {
 
   it('is not covered by the item sheet that opens it', async () => {
     addPhoto('photo-1');
-    await renderTurn(team, team.manager, turn);
-    await pressPunchItem(/Check under sink/);
+    await renderTurnDetail(team, team.manager, turn);
+    await pressCheckbox(/Check under sink/);
     await screen.findByRole('button', { name: 'Add photos' });
 
     await pressButton(/^Open photo/);
@@ -151,7 +145,7 @@ describe('a download', () => {
   it('that failed offline is retried after reconnecting', async () => {
     addPhoto('photo-1');
     markPhotosUploaded();
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
     team.server.setOnline(false);
     await syncNow();
     await pressButton('Open photo');
@@ -166,7 +160,7 @@ describe('a download', () => {
 
 describe('on the phone that took the photo', () => {
   async function sendPhoto() {
-    const app = await renderTurn(team, team.tech, turn);
+    const app = await renderTurnDetail(team, team.tech, turn);
     await completeWithPhoto();
     await sendChanges(app);
     return app;
@@ -181,7 +175,7 @@ describe('on the phone that took the photo', () => {
   });
 
   it('reads "Upload pending" until it reconnects', async () => {
-    const app = await renderTurn(team, team.tech, turn);
+    const app = await renderTurnDetail(team, team.tech, turn);
     team.server.setOnline(false);
     await completeWithPhoto();
     await sendChanges(app);

@@ -2,7 +2,12 @@ import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilder
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton, selectOption } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../dev/testing/userActions';
 
 let team;
 beforeEach(() => {
@@ -101,11 +106,11 @@ describe('a new property', () => {
 
 describe('an existing property', () => {
   it('can opt out of stalls for future bookings', async () => {
-    const { user, syncNow } = await renderProperties(team.serviceManager);
+    const { syncNow } = await renderProperties(team.serviceManager);
     await pressButton(/^Cedar Court/);
 
     await pressButton('Edit property');
-    await user.press(screen.getByRole('switch'));
+    await pressControl('switch');
     await pressButton('Save');
     await syncNow();
 

@@ -3,7 +3,12 @@ import { buildChecklistItem } from '@keyturn/domain/test/support/argumentBuilder
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { fillField, pressButton, selectOption } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../dev/testing/userActions';
 
 const TEMPLATE_ITEMS = [
   { area: 'Kitchen', label: 'Oven' },
@@ -22,7 +27,7 @@ async function renderEditor({ subscriptionState = 'trial' } = {}) {
     ),
   );
   server.updateWorkspace({ subscriptionState });
-  const { user, syncNow } = await renderApp({ server, member, route: ['TemplateEditor', params] });
+  const { syncNow } = await renderApp({ server, member, route: ['TemplateEditor', params] });
 
   async function listSavedItems() {
     await syncNow();
@@ -31,7 +36,7 @@ async function renderEditor({ subscriptionState = 'trial' } = {}) {
     );
   }
 
-  return { user, listSavedItems };
+  return { listSavedItems };
 }
 
 describe('TemplateEditorScreen', () => {
@@ -75,10 +80,10 @@ describe('TemplateEditorScreen', () => {
   });
 
   it('marks an item as photo required', async () => {
-    const { user } = await renderEditor();
+    await renderEditor();
 
     await pressButton('Sink');
-    await user.press(screen.getByRole('switch', { name: 'Photo required' }));
+    await pressControl('switch', 'Photo required');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Sink, Photo required' })).toBeOnTheScreen();

@@ -3,8 +3,9 @@ import { buildPropertyArgs, getRelativeDate } from '@keyturn/domain/test/support
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { assignVendor } from '../../../dev/testing/scheduleSteps';
-import { pressButton, selectOption } from '../../../dev/testing/userActions';
+import { listTexts } from '../../../dev/testing/screenQueries';
+import { assignVendor } from '../../../dev/testing/turnFixtures';
+import { pressButton, pressCheckbox, selectOption } from '../../../dev/testing/userActions';
 
 let team;
 
@@ -14,11 +15,11 @@ beforeEach(() => {
 
 const openSchedule = () =>
   renderApp({ server: team.server, member: team.serviceManager, route: ['Schedule'] });
-const listEventTitles = () => screen.getAllByText(/^Unit /).map(({ props }) => props.children);
+const listEventTitles = () => listTexts(/^Unit /);
 
-async function selectFilter(user, filterName, optionName) {
-  await user.press(screen.getByRole('checkbox', { name: filterName }));
-  await user.press(await screen.findByRole('radio', { name: optionName }));
+async function selectFilter(filterName, optionName) {
+  await pressCheckbox(filterName);
+  await selectOption(optionName);
 }
 
 function markReady(turn) {
@@ -85,9 +86,9 @@ it('omits a cancelled turn', async () => {
 
 it("filters to one vendor's visits", async () => {
   assignVendor(team, team.createTurn(), { scheduledDate: getRelativeDate(1) });
-  const { user } = await openSchedule();
+  await openSchedule();
 
-  await selectFilter(user, /^Filter by vendor/, 'Brightline Painting');
+  await selectFilter(/^Filter by vendor/, 'Brightline Painting');
 
   expect(listEventTitles()).toEqual(['Unit 204 · Paint']);
 });
@@ -95,9 +96,9 @@ it("filters to one vendor's visits", async () => {
 it("filters to one tech's turns", async () => {
   team.createTurn();
   team.createTurn({ unit: '310', techId: null });
-  const { user } = await openSchedule();
+  await openSchedule();
 
-  await selectFilter(user, /^Filter by tech/, 'Luis Ortega');
+  await selectFilter(/^Filter by tech/, 'Luis Ortega');
 
   expect(listEventTitles()).toEqual(['Unit 204 · Ready date']);
 });
@@ -117,19 +118,19 @@ it("filters to one property's turns", async () => {
 
 it('clears a filter that matches nothing', async () => {
   team.createTurn();
-  const { user } = await openSchedule();
-  await selectFilter(user, /^Filter by vendor/, 'Brightline Painting');
+  await openSchedule();
+  await selectFilter(/^Filter by vendor/, 'Brightline Painting');
 
-  await user.press(screen.getByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(listEventTitles()).toEqual(['Unit 204 · Ready date']);
 });
 
 it('opens a visit on the Vendors tab', async () => {
   assignVendor(team, team.createTurn(), { scheduledDate: getRelativeDate(1) });
-  const { user } = await openSchedule();
+  await openSchedule();
 
-  await user.press(screen.getByRole('button', { name: /^Unit 204 · Paint/ }));
+  await pressButton(/^Unit 204 · Paint/);
 
   expect(await screen.findByRole('tab', { name: 'Vendors', selected: true })).toBeOnTheScreen();
 });

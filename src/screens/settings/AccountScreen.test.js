@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { fillFields, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { listRequestBodies, stubAccount, stubRouteError } from '../../../dev/testing/stubRoutes';
+import { fillFields, pressButton } from '../../../dev/testing/userActions';
 
 let server, manager;
 
@@ -20,10 +20,10 @@ describe('AccountScreen', () => {
   it('shows a changed name', async () => {
     server.handleRoute('PATCH /account', ({ body }) => server.updateMember(manager, body));
     await renderAccount();
-    await pressControl('Your name, Priya Shah');
+    await pressButton('Your name, Priya Shah');
     await fillFields({ 'Your name': 'Priya Patel' });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Your name, Priya Patel' })).toBeOnTheScreen();
   });
@@ -31,10 +31,10 @@ describe('AccountScreen', () => {
   it('reports a wrong current password', async () => {
     stubRouteError(server, 'POST /account/password', { status: 422, code: 'wrong_password' });
     await renderAccount();
-    await pressControl('Change password');
+    await pressButton('Change password');
     await fillFields({ 'Current password': 'a guess', 'New password': 'a new password' });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText("That isn't your current password.")).toBeOnTheScreen();
   });
@@ -42,10 +42,10 @@ describe('AccountScreen', () => {
   it('sets a first password without a current one', async () => {
     server.handleRoute('POST /account/password', () => undefined);
     await renderAccount({ hasPassword: false });
-    await pressControl('Set a password');
+    await pressButton('Set a password');
     await fillFields({ 'New password': 'a new password' });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await screen.findByText('Password saved');
     expect(listRequestBodies(server, 'POST /account/password')).toEqual([
@@ -59,10 +59,10 @@ describe('AccountScreen', () => {
     server.handleRoute('POST /account/email/verify', () =>
       Object.assign(account, { emailVerifiedAt: '2027-01-09T09:00:00.000Z' }),
     );
-    await pressControl('E-mail me a code');
+    await pressButton('E-mail me a code');
     await fillFields({ '6-digit code': '123456' });
 
-    await pressControl('Confirm address');
+    await pressButton('Confirm address');
 
     expect(await screen.findByText('Confirmed e-mail')).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('AccountScreen', () => {
     server.updateWorkspace({ subscriptionState: 'active' });
     await renderAccount();
 
-    await pressControl('Delete account');
+    await pressButton('Delete account');
 
     expect(await screen.findByText(/^This doesn't cancel the subscription/)).toBeOnTheScreen();
   });
@@ -93,21 +93,21 @@ describe('account deletion by the last property manager', () => {
       details: { workspaceNames: ['Northgate Living'] },
     });
     await renderAccount();
-    await pressControl('Delete account');
+    await pressButton('Delete account');
     await screen.findByText('Delete your account?');
-    await pressControl('Delete account');
+    await pressButton('Delete account');
     await screen.findByText(/^Make a teammate property manager of Northgate Living first/);
     server.handleRoute('DELETE /account', () => undefined);
   });
 
   it('offers to hand the workspace over', async () => {
-    await pressControl('Hand over to a teammate');
+    await pressButton('Hand over to a teammate');
 
     expect(await screen.findByRole('heading', { name: 'Team' })).toBeOnTheScreen();
   });
 
   it('deletes no workspace without the typed confirmation', async () => {
-    await pressControl('Delete workspace and account');
+    await pressButton('Delete workspace and account');
 
     await screen.findByText('Type DELETE to confirm.');
     expect(listRequestBodies(server, 'DELETE /account')).toEqual([{ deletesWorkspaces: false }]);
@@ -116,7 +116,7 @@ describe('account deletion by the last property manager', () => {
   it('deletes the workspace after the typed confirmation', async () => {
     await fillFields({ 'Or type DELETE to delete everything': 'delete' });
 
-    await pressControl('Delete workspace and account');
+    await pressButton('Delete workspace and account');
 
     await screen.findByText(/^Your account was deleted/);
     expect(listRequestBodies(server, 'DELETE /account')[1]).toEqual({ deletesWorkspaces: true });

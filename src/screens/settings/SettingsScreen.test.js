@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { listRequestBodies, stubAccount } from '../../../dev/testing/stubRoutes';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 const LINK_TITLES = ['Properties', 'Vendors', 'Team', 'History', 'Pending changes'];
 
@@ -43,8 +43,8 @@ describe('SettingsScreen', () => {
 
   it('keeps the chosen theme across a restart', async () => {
     const { restartApp } = await renderSettings(team.tech);
-    await pressControl(/^Theme/);
-    await pressControl('Dark', 'radio');
+    await pressButton(/^Theme/);
+    await selectOption('Dark');
 
     const { services } = await restartApp();
 
@@ -56,8 +56,8 @@ describe('SettingsScreen', () => {
     const { syncNow } = await renderSettings(team.tech);
     team.server.setOnline(false);
     await syncNow();
-    await pressControl(/^Language/);
-    await pressControl('Español', 'radio');
+    await pressButton(/^Language/);
+    await selectOption('Español');
     await screen.findByRole('heading', { name: 'Ajustes' });
     team.server.setOnline(true);
 
@@ -74,16 +74,16 @@ describe('SettingsScreen', () => {
   it('names the count of unsent changes before a sign-out', async () => {
     await renderWithFiveUnsentChanges();
 
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText("5 changes haven't been sent yet.")).toBeOnTheScreen();
   });
 
   it('keeps unsent changes when the sign-out is cancelled', async () => {
     await renderWithFiveUnsentChanges();
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(await screen.findByText('5 changes not sent')).toBeOnTheScreen();
   });
@@ -93,9 +93,9 @@ describe('SettingsScreen', () => {
     account.memberships.push({ memberId: 'member-2', workspaceName: 'Lakeside Homes', role: 'SM' });
     await renderSettings(team.tech);
     team.server.setOnline(false);
-    await pressControl('Northgate Living, Switch workspace');
+    await pressButton('Northgate Living, Switch workspace');
 
-    await pressControl('Lakeside Homes, Service manager', 'radio');
+    await selectOption('Lakeside Homes, Service manager');
 
     expect(await screen.findByText("Can't reach server, try again")).toBeOnTheScreen();
   });

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Linking } from 'react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { stubRouteError } from '../../../dev/testing/stubRoutes';
+import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 const PLATFORMS_ROUTE = 'GET /billing/platforms';
 const PURCHASE_ROUTE = 'POST /billing/purchases';
@@ -61,9 +61,9 @@ describe('subscription state', () => {
 describe('purchase', () => {
   it('buys the chosen plan and finishes its transaction', async () => {
     const { billing } = await renderSubscription();
-    await pressControl('Yearly, $790.00 a year', 'radio');
+    await selectOption('Yearly, $790.00 a year');
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByText("You're all set");
     expect(billing.purchases).toEqual([
@@ -78,7 +78,7 @@ describe('purchase', () => {
     const { billing } = await renderSubscription();
     billing.setPurchaseOutcome('refused');
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByText(/^The store didn't accept the payment/);
     expect(screen.getByText('Free trial')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('purchase', () => {
     const { billing } = await renderSubscription();
     billing.setPurchaseOutcome('cancelled');
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByRole('button', { name: 'Subscribe', busy: false });
     expect(screen.queryByRole('alert')).toBeNull();
@@ -98,7 +98,7 @@ describe('purchase', () => {
     const { billing } = await renderSubscription();
     server.setOnline(false);
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByText("Can't reach server, try again");
     expect(billing.purchases).toEqual([]);
@@ -108,7 +108,7 @@ describe('purchase', () => {
     server.handleRoute(PLATFORMS_ROUTE, () => ({ platforms: [] }));
     const { billing } = await renderSubscription();
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByText(/You haven't been charged/);
     expect(billing.purchases).toEqual([]);
@@ -118,7 +118,7 @@ describe('purchase', () => {
     stubRouteError(server, PURCHASE_ROUTE, { status: 409, code: 'purchase_in_use' });
     const { billing } = await renderSubscription();
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     await screen.findByText('This purchase was made for another workspace.');
     expect(billing.purchases).toMatchObject([{ isFinished: false }]);
@@ -127,7 +127,7 @@ describe('purchase', () => {
   it('confirms an interrupted purchase after a reconnect', async () => {
     stubRouteError(server, PURCHASE_ROUTE, { status: 503, code: 'billing_unavailable' });
     const { billing, syncNow } = await renderSubscription();
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
     await screen.findByText(/^You've paid, but we couldn't confirm it yet/);
     server.setOnline(false);
     await syncNow();
@@ -146,7 +146,7 @@ describe('restore', () => {
     const { billing } = await renderSubscription();
     billing.purchases.push({ purchaseToken: 'fake-earlier' });
 
-    await pressControl('Restore a purchase');
+    await pressButton('Restore a purchase');
 
     expect(await screen.findByText("You're all set")).toBeOnTheScreen();
   });
@@ -154,7 +154,7 @@ describe('restore', () => {
   it('says when the store account has no purchase', async () => {
     await renderSubscription();
 
-    await pressControl('Restore a purchase');
+    await pressButton('Restore a purchase');
 
     expect(
       await screen.findByText('This store account has no active Keyturn plan.'),
@@ -175,7 +175,7 @@ describe.each([
     const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValueOnce(true);
     await renderSubscription();
 
-    await pressControl(label);
+    await pressButton(label);
 
     expect(openUrl).toHaveBeenCalledWith('https://keyturn.example/legal');
   });

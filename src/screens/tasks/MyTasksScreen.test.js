@@ -1,13 +1,15 @@
 import { buildChecklistItem, getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp, waitForTransition } from '../../../dev/testing/renderApp';
+import { listTexts } from '../../../dev/testing/screenQueries';
+import { assignVendor, decideExtension, requestExtension } from '../../../dev/testing/turnFixtures';
 import {
-  assignVendor,
-  decideExtension,
-  requestExtension,
-} from '../../../dev/testing/scheduleSteps';
-import { pressButton } from '../../../dev/testing/userActions';
+  pressButton,
+  pressCheckbox,
+  selectOption,
+  selectTab,
+} from '../../../dev/testing/userActions';
 
 let team;
 
@@ -17,7 +19,6 @@ beforeEach(() => {
 
 const openMyTasks = (member) =>
   renderApp({ server: team.server, member, route: ['Main', { screen: 'MyTasks' }] });
-const listTexts = (pattern) => screen.getAllByText(pattern).map(({ props }) => props.children);
 
 describe('for a Tech', () => {
   it('lists own vacant units, most urgent first', async () => {
@@ -33,42 +34,63 @@ describe('for a Tech', () => {
 
   it('lowers the count on the tab when an item is completed', async () => {
     team.createTurn();
-    const { user } = await openMyTasks(team.tech);
+    await openMyTasks(team.tech);
 
-    await user.press(screen.getByRole('checkbox', { name: /^Run the disposal/ }));
+    await pressCheckbox(/^Run the disposal/);
 
     expect(await screen.findByRole('tab', { name: 'My Tasks, 1' })).toBeOnTheScreen();
   });
 
   it('keeps the row of a completed item until the Tech leaves the screen', async () => {
     team.createTurn();
-    const { user } = await openMyTasks(team.tech);
+    await openMyTasks(team.tech);
 
-    await user.press(screen.getByRole('checkbox', { name: /^Run the disposal/ }));
+    await pressCheckbox(/^Run the disposal/);
     expect(
       await screen.findByRole('checkbox', { name: /^Run the disposal/, checked: true }),
     ).toBeOnTheScreen();
 
-    await user.press(screen.getByRole('tab', { name: 'Board' }));
-    await user.press(screen.getByRole('tab', { name: /^My Tasks/ }));
+    await selectTab('Board');
+    await selectTab(/^My Tasks/);
     await waitForTransition();
     expect(screen.queryByText('Run the disposal')).toBeNull();
   });
 
+  it('does not open the turn on the second tap of a double tap', async () => {
+    team.createTurn();
+    await openMyTasks(team.tech);
+
+    fireEvent.press(screen.getByText('Run the disposal'), { timeStamp: 1000 });
+    fireEvent.press(await screen.findByRole('checkbox', { checked: true }), { timeStamp: 1200 });
+
+    await screen.findByText('Run the disposal: done');
+    expect(screen.queryByRole('tab', { name: 'Punch' })).toBeNull();
+  });
+
+  it('opens the turn on a later tap of a completed item', async () => {
+    team.createTurn();
+    await openMyTasks(team.tech);
+
+    fireEvent.press(screen.getByText('Run the disposal'), { timeStamp: 1000 });
+    fireEvent.press(await screen.findByRole('checkbox', { checked: true }), { timeStamp: 2000 });
+
+    expect(await screen.findByRole('tab', { name: 'Punch' })).toBeSelected();
+  });
+
   it('asks for proof of a photo-required item', async () => {
     team.createTurn();
-    const { user } = await openMyTasks(team.tech);
+    await openMyTasks(team.tech);
 
-    await user.press(screen.getByRole('checkbox', { name: /^Check under sink/ }));
+    await pressCheckbox(/^Check under sink/);
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
 
   it('shows the items after the third on request', async () => {
     team.createTurn({ punchItems: [0, 1, 2, 3, 4].map((order) => buildChecklistItem({ order })) });
-    const { user } = await openMyTasks(team.tech);
+    await openMyTasks(team.tech);
 
-    await user.press(screen.getByRole('button', { name: 'Show 2 more' }));
+    await pressButton('Show 2 more');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(5);
   });
@@ -125,11 +147,9 @@ describe('for a manager', () => {
 
   it('opens the Vendors tab for a stall', async () => {
     assignVendor(team, team.createTurn(), { ageHours: 49 });
-    const { user } = await openMyTasks(team.serviceManager);
+    await openMyTasks(team.serviceManager);
 
-    await user.press(
-      screen.getByRole('button', { name: /Brightline Painting\sNo update for 2 days/ }),
-    );
+    await pressButton(/Brightline Painting\sNo update for 2 days/);
 
     expect(await screen.findByRole('tab', { name: /^Vendors/, selected: true })).toBeOnTheScreen();
   });
@@ -158,10 +178,10 @@ describe('for a manager', () => {
 
   it('assigns a tech from the list', async () => {
     team.createTurn({ techId: null });
-    const { user } = await openMyTasks(team.serviceManager);
+    await openMyTasks(team.serviceManager);
 
-    await user.press(screen.getByRole('button', { name: /^Unit 204/ }));
-    await user.press(await screen.findByRole('radio', { name: /^Luis Ortega/ }));
+    await pressButton(/^Unit 204/);
+    await selectOption(/^Luis Ortega/);
 
     expect(await screen.findByText('Nothing is waiting on you')).toBeOnTheScreen();
   });

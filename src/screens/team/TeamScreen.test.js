@@ -1,9 +1,14 @@
 import { buildPropertyArgs, buildVendorArgs } from '@keyturn/domain/test/support/argumentBuilders';
 import { act, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { fillFields, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { listRequestBodies, stubRouteError } from '../../../dev/testing/stubRoutes';
+import {
+  fillFields,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+} from '../../../dev/testing/userActions';
 
 const INVITE = {
   id: 'invite-1',
@@ -21,21 +26,21 @@ const saveInvite = (fields) =>
 const getTechId = (turn) => server.workspace.getTurnState(turn.id).turn.techId;
 
 async function chooseRole(name) {
-  await pressControl(/^Role:/);
-  await pressControl(name, 'radio');
+  await pressButton(/^Role:/);
+  await selectOption(name);
 }
 
 async function startInvite() {
   const app = await renderTeam();
-  await pressControl('Invite a teammate');
+  await pressButton('Invite a teammate');
   await fillFields({ 'E-mail': 'dana@example.com' });
   return app;
 }
 
 async function runRowCommand(rowName, commandName) {
   await renderTeam();
-  await pressControl(rowName);
-  await pressControl(commandName);
+  await pressButton(rowName);
+  await pressButton(commandName);
 }
 
 beforeEach(() => {
@@ -68,7 +73,7 @@ describe('invites', () => {
   it('lists an invite after it is sent', async () => {
     await startInvite();
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     expect(
       await screen.findByRole('button', { name: /^dana@example.com, Tech · Expires/ }),
@@ -79,7 +84,7 @@ describe('invites', () => {
     await startInvite();
     await chooseRole(/^Service manager/);
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     await screen.findByText('Invite sent to dana@example.com');
     expect(listRequestBodies(server, 'POST /invites')).toEqual([
@@ -89,9 +94,9 @@ describe('invites', () => {
 
   it('requires a property for a tech', async () => {
     await startInvite();
-    await pressControl('Cedar Court', 'checkbox');
+    await pressCheckbox('Cedar Court');
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     expect(await screen.findByText('Choose at least one property.')).toBeOnTheScreen();
   });
@@ -100,7 +105,7 @@ describe('invites', () => {
     await startInvite();
     await chooseRole(/^Vendor/);
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     expect(await screen.findByText('Choose their company, or add it.')).toBeOnTheScreen();
   });
@@ -112,10 +117,10 @@ describe('invites', () => {
     await act(() => services.sessionManager.getSync().submitActions([action]));
     await syncNow();
     await chooseRole(/^Vendor/);
-    await pressControl(/^Metro Pest/, 'radio');
+    await selectOption(/^Metro Pest/);
     server.setOnline(true);
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     await screen.findByText('Invite sent to dana@example.com');
     const postedRoutes = server.requests
@@ -128,7 +133,7 @@ describe('invites', () => {
     await startInvite();
     server.setOnline(false);
 
-    await pressControl('Send invite');
+    await pressButton('Send invite');
 
     expect(await screen.findByText("Can't reach server, try again")).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('dana@example.com');
@@ -147,7 +152,7 @@ describe('invites', () => {
     await runRowCommand(/^dana@example.com/, 'Revoke invite');
     await screen.findByText('Revoke this invite?');
 
-    await pressControl('Revoke invite');
+    await pressButton('Revoke invite');
 
     await screen.findByText('Luis Ortega');
     expect(screen.queryByText('dana@example.com')).toBeNull();
@@ -158,9 +163,9 @@ describe('role and scope', () => {
   it("shows a tech's added property", async () => {
     server.applyMutation(team.manager, 'createProperty', buildPropertyArgs({ name: 'Maple Row' }));
     await runRowCommand(/^Luis Ortega/, 'Change role or access');
-    await pressControl('Maple Row', 'checkbox');
+    await pressCheckbox('Maple Row');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByRole('button', { name: 'Luis Ortega, Cedar Court and Maple Row' }),
@@ -181,7 +186,7 @@ describe('role and scope', () => {
     await runRowCommand(/^Priya Shah/, 'Change role or access');
     await chooseRole(/^Service manager/);
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/^A workspace needs a property manager/)).toBeOnTheScreen();
   });
@@ -190,7 +195,7 @@ describe('role and scope', () => {
     await runRowCommand(/^Priya Shah/, 'Change role or access');
     await chooseRole(/^Service manager/);
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('tab', { name: 'Board' })).toBeOnTheScreen();
   });
@@ -218,9 +223,9 @@ describe('removal', () => {
     const secondTurn = team.createTurn({ unit: '205' });
     const otherPropertyTurn = team.createTurn({ propertyId: property.id });
     await runRowCommand(/^Luis Ortega/, 'Remove from team');
-    await pressControl(/^Dana Wells, Can take 2 of 3/, 'radio');
+    await selectOption(/^Dana Wells, Can take 2 of 3/);
 
-    await pressControl('Remove');
+    await pressButton('Remove');
 
     await screen.findByText('Luis Ortega was removed');
     expect([turn, secondTurn].map(getTechId)).toEqual([otherTech.id, otherTech.id]);
@@ -230,9 +235,9 @@ describe('removal', () => {
   it('reassigns nothing when the removal fails', async () => {
     stubRouteError(server, 'DELETE /members/:id', { status: 500, code: 'internal_error' });
     await runRowCommand(/^Luis Ortega/, 'Remove from team');
-    await pressControl('Dana Wells', 'radio');
+    await selectOption('Dana Wells');
 
-    await pressControl('Remove');
+    await pressButton('Remove');
 
     await screen.findByText('The server had a problem. Please try again.');
     expect(getTechId(turn)).toBe(team.tech.id);
@@ -242,7 +247,7 @@ describe('removal', () => {
     server.updateWorkspace({ subscriptionState: 'lapsed' });
     await runRowCommand(/^Luis Ortega/, 'Remove from team');
 
-    await pressControl('Remove');
+    await pressButton('Remove');
 
     await screen.findByText('Luis Ortega was removed');
     expect(screen.queryByText('Invite a teammate')).toBeNull();
@@ -254,7 +259,7 @@ describe('a lapsed workspace', () => {
     server.updateWorkspace({ subscriptionState: 'lapsed' });
     await runRowCommand(/^Luis Ortega/, 'Make property manager');
 
-    await pressControl('Change role');
+    await pressButton('Change role');
 
     await screen.findByText('Access updated for Luis Ortega');
     expect(listRequestBodies(server, 'PATCH /members/:id')).toMatchObject([{ role: 'PM' }]);

@@ -6,7 +6,7 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
-import { renderTurn } from '../../../dev/testing/punchSteps';
+import { renderTurnDetail } from '../../../dev/testing/renderApp';
 import { pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;
@@ -30,7 +30,7 @@ async function runCommand(name) {
 describe('Turn Detail', () => {
   it('moves the turn one phase forward', async () => {
     const turn = team.createTurn();
-    const { syncNow } = await renderTurn(team, team.serviceManager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.serviceManager, turn);
 
     await pressButton('Start work');
     await syncNow();
@@ -40,7 +40,7 @@ describe('Turn Detail', () => {
 
   it('moves the turn only one phase on a double tap', async () => {
     const turn = team.createTurn();
-    const { syncNow } = await renderTurn(team, team.serviceManager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.serviceManager, turn);
 
     fireEvent.press(screen.getByText('Start work'), { timeStamp: 1000 });
     fireEvent.press(await screen.findByText('Move to Punch'), { timeStamp: 1200 });
@@ -52,7 +52,7 @@ describe('Turn Detail', () => {
   it('moves the turn one phase back', async () => {
     const turn = team.createTurn();
     applyToTurn(turn, 'setTurnPhase', { fromPhase: 'notStarted', toPhase: 'inProgress' });
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Step back to Not started');
     await syncNow();
@@ -61,14 +61,18 @@ describe('Turn Detail', () => {
   });
 
   it('offers a tech the inspection in place of the phase control', async () => {
-    await renderTurn(team, team.tech, team.createTurn());
+    await renderTurnDetail(team, team.tech, team.createTurn());
 
     expect(screen.getByRole('button', { name: /^Start inspection/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start work' })).toBeNull();
   });
 
   it('shows a regional manager the facts without any editing command', async () => {
-    await renderTurn(team, team.regionalManager, team.createTurn({ accessNote: 'Lockbox 4417' }));
+    await renderTurnDetail(
+      team,
+      team.regionalManager,
+      team.createTurn({ accessNote: 'Lockbox 4417' }),
+    );
 
     await pressButton('More options');
 
@@ -79,14 +83,14 @@ describe('Turn Detail', () => {
   it('has no phase control in a read-only workspace', async () => {
     team.server.updateWorkspace({ subscriptionState: 'lapsed' });
 
-    await renderTurn(team, team.manager, team.createTurn());
+    await renderTurnDetail(team, team.manager, team.createTurn());
 
     expect(screen.queryByRole('button', { name: 'Start work' })).toBeNull();
   });
 
   it('assigns a tech', async () => {
     const turn = team.createTurn({ techId: null });
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Assign a tech');
     await selectOption('Luis Ortega, No active turns');
@@ -97,7 +101,7 @@ describe('Turn Detail', () => {
 
   it('cancels the turn after a confirmation', async () => {
     const turn = team.createTurn();
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Cancel turn');
     await pressButton('Cancel turn');
@@ -107,7 +111,7 @@ describe('Turn Detail', () => {
   });
 
   it('does not let a service manager cancel', async () => {
-    await renderTurn(team, team.serviceManager, team.createTurn());
+    await renderTurnDetail(team, team.serviceManager, team.createTurn());
 
     await pressButton('More options');
 
@@ -115,7 +119,7 @@ describe('Turn Detail', () => {
   });
 
   it('says so when the member loses access to the turn', async () => {
-    const { syncNow } = await renderTurn(team, team.tech, team.createTurn());
+    const { syncNow } = await renderTurnDetail(team, team.tech, team.createTurn());
 
     team.server.updateMember(team.tech, { propertyIds: [] });
     await syncNow();
@@ -137,7 +141,7 @@ describe('the ready gate', () => {
   }
 
   it('counts the open punch items and names their area', async () => {
-    await renderTurn(team, team.manager, team.createTurn());
+    await renderTurnDetail(team, team.manager, team.createTurn());
 
     await runCommand('Mark ready');
 
@@ -149,7 +153,7 @@ describe('the ready gate', () => {
   it('links an incomplete vendor to the Vendors tab', async () => {
     const turn = team.createTurn();
     applyToTurn(turn, 'assignVendor', buildAssignmentArgs({ vendorId: team.vendor.id }));
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await pressButton("Paint isn't completed, Brightline Painting · Not contacted");
@@ -160,7 +164,7 @@ describe('the ready gate', () => {
   it('links a failed inspection item to its re-check', async () => {
     const turn = team.createTurn();
     finishInspection(turn, 'fail');
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     await pressButton('Mark ready');
     await pressButton('1 inspection item failed, Tub caulk is sealed');
@@ -171,7 +175,7 @@ describe('the ready gate', () => {
   it('links a draft inspection to its checklist', async () => {
     const turn = team.createTurn({ punchItems: [] });
     startInspection(turn);
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     await pressButton('Mark ready');
     await pressButton('Go to the inspection');
@@ -181,7 +185,7 @@ describe('the ready gate', () => {
 
   it('asks before it closes a turn that has no final inspection', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await syncNow();
@@ -192,7 +196,7 @@ describe('the ready gate', () => {
 
   it('takes a turn through all remaining phases at once', async () => {
     const turn = team.createTurn({ punchItems: [] });
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Mark ready');
     await pressButton('Mark ready anyway');
@@ -204,7 +208,7 @@ describe('the ready gate', () => {
   it('shows the success sheet at once after a passed inspection', async () => {
     const turn = team.createTurn({ punchItems: [] });
     finishInspection(turn, 'pass');
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     await pressButton('Mark ready');
 
@@ -220,14 +224,14 @@ describe('a closed turn', () => {
   });
 
   it('is read-only', async () => {
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     expect(screen.getByText('Read-only')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Start work|Move to|Mark ready/ })).toBeNull();
   });
 
   it('can be restored by the property manager', async () => {
-    const { syncNow } = await renderTurn(team, team.manager, turn);
+    const { syncNow } = await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Restore turn');
     await pressButton('Restore turn');
@@ -238,7 +242,7 @@ describe('a closed turn', () => {
 
   it('warns before a restore that duplicates an active turn', async () => {
     team.createTurn({ unit: turn.unit });
-    await renderTurn(team, team.manager, turn);
+    await renderTurnDetail(team, team.manager, turn);
 
     await runCommand('Restore turn');
 
@@ -266,14 +270,14 @@ describe('a closed turn', () => {
     it('loads its rows when it opens', async () => {
       isTurnAvailable = true;
 
-      await renderTurn(team, team.manager, turn);
+      await renderTurnDetail(team, team.manager, turn);
 
       expect(await screen.findByText('Run the disposal')).toBeOnTheScreen();
     });
 
     it('loads its rows on a retry after a failure', async () => {
       isTurnAvailable = false;
-      await renderTurn(team, team.manager, turn);
+      await renderTurnDetail(team, team.manager, turn);
 
       isTurnAvailable = true;
       await pressButton('Try again');
@@ -283,7 +287,7 @@ describe('a closed turn', () => {
 
     it('loads its rows when the connection returns', async () => {
       isTurnAvailable = false;
-      const { syncNow } = await renderTurn(team, team.manager, turn);
+      const { syncNow } = await renderTurnDetail(team, team.manager, turn);
       team.server.setOnline(false);
       await syncNow();
       await screen.findByText(/It will load when you're back online/);

@@ -2,7 +2,7 @@ import { getRelativeDate } from '@keyturn/domain/test/support/argumentBuilders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { assignVendor, flagStalls } from '../../../dev/testing/scheduleSteps';
+import { assignVendor, flagStalls } from '../../../dev/testing/turnFixtures';
 import { fillField, pressButton, selectOption } from '../../../dev/testing/userActions';
 
 let team;

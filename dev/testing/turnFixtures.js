@@ -1,9 +1,12 @@
+import { buildFinishedTurnMutations } from '@keyturn/domain/test/support/buildFinishedTurnMutations';
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, updateStallFlags, VENDOR_STATUSES } from '@keyturn/domain';
 import {
   buildAssignmentArgs,
   getRelativeDate,
 } from '@keyturn/domain/test/support/argumentBuilders';
+
+// Each export changes the in-memory server of its first parameter, a result of `createTeam`.
 
 function getRelativeInstant(hourCount) {
   return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
@@ -64,4 +67,13 @@ export function decideExtension({ server }, member, request, fields) {
     requestId: request.id,
     ...fields,
   });
+}
+
+/** Adds a ready turn and returns its arguments. */
+export function addFinishedTurn({ server, manager, property }, fields) {
+  const mutations = buildFinishedTurnMutations({ propertyId: property.id, ...fields });
+  for (const { type, args, createdAt } of mutations) {
+    server.applyMutation(manager, type, args, createdAt);
+  }
+  return mutations[0].args;
 }
