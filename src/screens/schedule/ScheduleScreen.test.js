@@ -52,6 +52,15 @@ it('lists move-outs, vendor visits, ready dates and move-ins by date', async () 
   ]);
 });
 
+it('lists the events of one day in the natural order of their units', async () => {
+  team.createTurn({ unit: '10' });
+  team.createTurn({ unit: '2' });
+
+  await openSchedule();
+
+  expect(listEventTitles()).toEqual(['Unit 2 · Ready date', 'Unit 10 · Ready date']);
+});
+
 it('keeps only unfinished work from earlier days, under Overdue', async () => {
   const turn = team.createTurn({ readyDate: getRelativeDate(-1) });
   assignVendor(team, turn, { scheduledDate: getRelativeDate(-2) });

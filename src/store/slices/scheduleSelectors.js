@@ -1,8 +1,8 @@
-import { compareUnits, excludeDeleted, groupBy } from '@keyturn/domain';
+import { excludeDeleted, getUnitSortKey, groupBy } from '@keyturn/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectTurnStates } from './turnSelectors';
 import { selectStalls } from './vendorSelectors';
-import { selectMembersById, selectTodayByPropertyId } from './workspaceSelectors';
+import { selectTodayByPropertyId } from './workspaceSelectors';
 
 /**
  * @typedef {object} ScheduleEvent
@@ -12,6 +12,7 @@ import { selectMembersById, selectTodayByPropertyId } from './workspaceSelectors
  * @property {object} turn
  * @property {object} [assignment] For a vendor visit.
  * @property {boolean} isOverdue
+ * @property {string} unitSortKey
  */
 
 /** The order of events within one day. */
@@ -49,11 +50,13 @@ function isUnfinishedWork({ type, assignment }) {
 function listScheduleEvents(turnStates, todayByPropertyId) {
   return turnStates.flatMap((turnState) => {
     const today = todayByPropertyId[turnState.turn.propertyId];
-    // The turn's property can arrive in a later page of the pull.
     if (!today) return [];
-    return listTurnEvents(turnState)
-      .filter((event) => event.date && (event.date >= today || isUnfinishedWork(event)))
-      .map((event) => ({ ...event, isOverdue: event.date < today }));
+    const events = listTurnEvents(turnState).filter(
+      (event) => event.date && (event.date >= today || isUnfinishedWork(event)),
+    );
+    if (events.length === 0) return [];
+    const unitSortKey = getUnitSortKey(turnState.turn.unit);
+    return events.map((event) => ({ ...event, isOverdue: event.date < today, unitSortKey }));
   });
 }
 
@@ -68,10 +71,9 @@ function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
 function compareEvents(a, b) {
   if (a.isOverdue !== b.isOverdue) return a.isOverdue ? -1 : 1;
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-  return (
-    EVENT_TYPES.indexOf(a.type) - EVENT_TYPES.indexOf(b.type) ||
-    compareUnits(a.turn.unit, b.turn.unit)
-  );
+  if (a.type !== b.type) return EVENT_TYPES.indexOf(a.type) - EVENT_TYPES.indexOf(b.type);
+  if (a.unitSortKey === b.unitSortKey) return 0;
+  return a.unitSortKey < b.unitSortKey ? -1 : 1;
 }
 
 /**
@@ -94,11 +96,4 @@ export const selectScheduleEvents = createSelector(
 export const selectStalledAssignmentIds = createSelector(
   [selectStalls],
   (stalls) => new Set(stalls.map(({ assignment }) => assignment.id)),
-);
-
-/** The active techs by name. */
-export const selectTechs = createSelector([selectMembersById], (membersById) =>
-  Object.values(membersById)
-    .filter(({ role, active }) => role === 'Tech' && active)
-    .sort((a, b) => a.name.localeCompare(b.name)),
 );

@@ -6,7 +6,7 @@ import {
   listOpenPunchItems,
   listReadyBlockers,
 } from '@keyturn/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectBoardEntries } from './boardSelectors';
 import { selectOpenJobs, selectStalls } from './vendorSelectors';
 import { selectMember, selectMembersById } from './workspaceSelectors';
@@ -55,9 +55,12 @@ const selectUnassignedTasks = createSelector(
       .map(({ turn }) => ({ id: `${turn.id}:unassigned`, type: 'unassigned', turn })),
 );
 
+/** Memoized by `turnState`, so a change to one turn does not check the others again. */
+const isUnblocked = weakMapMemoize((turnState) => listReadyBlockers(turnState).length === 0);
+
 const selectUnblockedTasks = createSelector([selectVacantTurnStates], (turnStates) =>
   turnStates
-    .filter((turnState) => listReadyBlockers(turnState).length === 0)
+    .filter((turnState) => isUnblocked(turnState))
     .map(({ turn }) => ({ id: `${turn.id}:unblocked`, type: 'unblocked', turn })),
 );
 
