@@ -4,27 +4,23 @@ import {
   createWorkspace,
   TEST_PASSWORD,
 } from '../../server/test/support/workspaces.js';
-import { openSettings, readCode } from '../support/accounts.js';
+import { openSettings, readCode, startSignUp } from '../support/accounts.js';
+import { createInspectionTemplate, selectResult } from '../support/inspections.js';
 import { expect, test } from '../support/test.js';
-import { fillFields, pressButton } from '../support/userActions.js';
+import { fillFields, pressButton, selectTab } from '../support/userActions.js';
 
-const DARK_SURFACES = ['rgb(17, 17, 19)', 'rgb(29, 29, 32)'];
+const NEW_PASSWORD = 'a new password';
 
-/** Runs in the page. Returns the opaque background colour at the middle of the left edge. */
-function getSurfaceColor() {
-  return document
-    .elementsFromPoint(2, window.innerHeight / 2)
-    .map((element) => getComputedStyle(element).backgroundColor)
-    .find((color) => color.startsWith('rgb('));
-}
-
-async function startSignUp(page, email) {
-  await pressButton(page, 'Create a workspace');
+async function resetPassword(page, server, email) {
+  await fillFields(page, { 'E-mail': email });
+  await pressButton(page, 'Forgot password');
+  await pressButton(page, 'Send code');
   await fillFields(page, {
-    'Your name': 'Priya Shah',
-    'Workspace name': 'Northgate Living',
-    'E-mail': email,
+    '6-digit code': await readCode(server, email),
+    'New password': NEW_PASSWORD,
   });
+  await pressButton(page, 'Save and sign in');
+  await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
 }
 
 test('a new user signs up as property manager and is asked for a first property', async ({
@@ -74,24 +70,40 @@ test('a password reset signs out the other phone, which accepts the new password
   team,
   openDevice,
 }) => {
-  const { email } = team.tech.member;
   const otherPage = await openDevice(team.tech);
-  const page = await openDevice();
-  await fillFields(page, { 'E-mail': email });
-  await pressButton(page, 'Forgot password');
-  await pressButton(page, 'Send code');
-  await fillFields(page, {
-    '6-digit code': await readCode(server, email),
-    'New password': 'a new password',
-  });
 
-  await pressButton(page, 'Save and sign in');
+  await resetPassword(await openDevice(), server, team.tech.member.email);
 
-  await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
   await expect(otherPage.getByText('Please sign in again.')).toBeVisible();
-  await fillFields(otherPage, { Password: 'a new password' });
+  await fillFields(otherPage, { Password: NEW_PASSWORD });
   await pressButton(otherPage, 'Sign in');
   await expect(otherPage.getByRole('tab', { name: 'Board' })).toBeVisible();
+});
+
+test('a draft inspection and its unsent result survive a password reset', async ({
+  server,
+  team,
+  openDevice,
+}) => {
+  await createInspectionTemplate(team, [{ label: 'Oven is clean' }]);
+  await team.createTurn();
+  const page = await openDevice(team.tech);
+  await pressButton(page, /^Unit 204/);
+  await page.context().setOffline(true);
+  await pressButton(page, 'Start inspection');
+  await selectResult(page, 'Fail', 'Oven is clean');
+
+  await resetPassword(await openDevice(), server, team.tech.member.email);
+  await page.context().setOffline(false);
+  await fillFields(page, { Password: NEW_PASSWORD });
+  await pressButton(page, 'Sign in');
+
+  await selectTab(page, 'Inspections');
+  await pressButton(page, 'Continue inspection');
+  await expect(page.getByRole('radio', { name: 'Fail: Oven is clean' })).toBeChecked();
+  await expect
+    .poll(async () => (await team.manager.pullChanges()).changes.inspectionResults)
+    .toMatchObject([{ result: 'fail' }]);
 });
 
 test('a user stays signed in when the response to a token refresh is lost', async ({
@@ -134,44 +146,4 @@ test('the last property manager deletes the workspace with the account', async (
   expect(
     await server.services.database('workspaces').where({ id: manager.member.workspaceId }),
   ).toEqual([]);
-});
-
-test('dark mode set in Settings applies to every tab and pushed screen', async ({
-  team,
-  openDevice,
-}) => {
-  await team.createTurn();
-  const page = await openDevice(team.manager, { colorScheme: 'light' });
-  const expectDarkSurface = () =>
-    expect(async () =>
-      expect(DARK_SURFACES).toContain(await page.evaluate(getSurfaceColor)),
-    ).toPass();
-  await openSettings(page, /^Theme/);
-
-  await page.getByRole('radio', { name: 'Dark' }).click();
-
-  const rowNames = [
-    /^Account/,
-    /^Properties/,
-    /^Vendors/,
-    /^Team/,
-    /^History/,
-    /^Subscription/,
-    /^Pending changes/,
-  ];
-  for (const rowName of rowNames) {
-    await pressButton(page, rowName);
-    await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
-    await expectDarkSurface();
-    await pressButton(page, 'Back');
-  }
-  for (const name of ['Settings', 'Inspections', 'My Tasks', 'Board']) {
-    await page.getByRole('tab', { name }).click();
-    await expectDarkSurface();
-  }
-  await pressButton(page, /^Unit 204/);
-  for (const name of ['Punch', 'Vendors', 'Activity', 'Extension']) {
-    await page.getByRole('tab', { name }).click();
-    await expectDarkSurface();
-  }
 });

@@ -1,4 +1,14 @@
-import { pressButton } from './userActions.js';
+import { fillFields, pressButton } from './userActions.js';
+
+/** Opens the sign-up form and fills every field but the password. */
+export async function startSignUp(page, email) {
+  await pressButton(page, 'Create a workspace');
+  await fillFields(page, {
+    'Your name': 'Priya Shah',
+    'Workspace name': 'Northgate Living',
+    'E-mail': email,
+  });
+}
 
 /** Opens the Settings tab and, with `rowName`, presses that row. */
 export async function openSettings(page, rowName) {

@@ -3,6 +3,16 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** @param {string|RegExp} name A string may be any part of the accessible name. */
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name }).click();
+}
+
+/** @param {string|RegExp} name A string may be any part of the accessible name. */
+export function selectTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
 /** Fills the fields of the top screen or sheet. @param {Record<string, string>} textsByLabel */
 export async function fillFields(page, textsByLabel) {
   for (const [name, text] of Object.entries(textsByLabel)) {
