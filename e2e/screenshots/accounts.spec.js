@@ -44,7 +44,7 @@ test('sign-in and sign-up', async ({ openDevice }) => {
 
 test('invite links', async ({ server, team, openDevice }) => {
   const invite = await sendInvite(server, team.manager, {
-    email: 'dana@example.com',
+    email: 'dana@northgate.example',
     role: 'Tech',
     propertyIds: [team.property.id],
   });

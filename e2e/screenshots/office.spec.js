@@ -14,7 +14,7 @@ const MIXED_FILE = buildCsvFile([
   'Property,Unit,Resident,Move-out,Ready date,Move-in',
   'Cedar Court,04,Ann Lee,02/01/2027,02/08/2027,02/10/2027',
   'Cedar Court,202B,Bo Diaz,02/03/2027,,',
-  'Cedar Court,204,Cy Park,,,02/12/2037',
+  `Cedar Court,204,Cy Park,,,${getRelativeDate(12)}`,
   'Cedar Court,310,Di Khan,TBD,,',
   'Cedar Court,311,Ed Ross,,,',
   'The Residences at Peñasco Flats,39-06,Flo Wu,02/04/2027,,',
