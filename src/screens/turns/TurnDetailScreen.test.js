@@ -68,11 +68,8 @@ describe('Turn Detail', () => {
   });
 
   it('shows a regional manager the facts without any editing command', async () => {
-    await renderTurnDetail(
-      team,
-      team.regionalManager,
-      team.createTurn({ accessNote: 'Lockbox 4417' }),
-    );
+    const turn = team.createTurn({ accessNote: 'Lockbox 4417' });
+    await renderTurnDetail(team, team.regionalManager, turn);
 
     await pressButton('More options');
 
