@@ -1,6 +1,5 @@
 import {
   canSeeTurn,
-  createTurnState,
   createWorkspaceState,
   filterTurnState,
   filterWorkspaceState,
@@ -26,18 +25,15 @@ function getNextCursor(member, cursor, page) {
   return { ...nextCursor, page: { ...page.lastTurn, summaryVersion } };
 }
 
-function convertToSummary({ turn }) {
-  return createTurnState({ ...turn, isSummary: true });
-}
-
 function filterPage(member, page) {
-  const turnStates = [...groupChangesByTurn(page), ...page.turnStatesById.values()];
+  const summaries = page.turns.map((turn) => ({ ...turn, isSummary: true }));
+  const turnStates = [
+    ...groupChangesByTurn({ ...page, turns: summaries }),
+    ...page.turnStatesById.values(),
+  ];
   const visibleStates = turnStates
     .map((turnState) => filterTurnState(member, omitFieldWrites(turnState)))
-    .filter(Boolean)
-    .map((turnState) =>
-      page.turnStatesById.has(turnState.turn.id) ? turnState : convertToSummary(turnState),
-    );
+    .filter(Boolean);
   return {
     changes: buildChanges(
       filterWorkspaceState(member, page, page.vendorPropertyIds),

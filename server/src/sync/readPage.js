@@ -71,7 +71,7 @@ const READ_PAGE_SQL = `
     ${selectCollection('notifications', NOTIFICATION_CONDITION)},
     ${selectRevisions('id = any(array(select id from page where not is_summary))')},
     ${selectCollection('turns', `id = any(${SUMMARY_IDS})`)},
-    -- The assignments of a summary decide whether a Vendor sees it.
+    -- The summaries of a Vendor keep their assignments, which are their finished jobs.
     ${selectCollection('vendorAssignments', `vendor_id = $vendorId and turn_id = any(${SUMMARY_IDS})`)}
   from head`;
 

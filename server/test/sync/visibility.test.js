@@ -90,13 +90,18 @@ describe('a Vendor', () => {
     });
   });
 
-  it('receives a closed turn of theirs as a summary in a first pull', async () => {
-    await team.assignVendor(turn);
+  it('receives a closed turn of theirs as a summary with only their own assignment', async () => {
+    const { assignmentId } = await team.assignVendor(turn);
+    await team.assignVendor(turn, { vendorId: team.otherVendor.id });
     await manager.applyMutation('cancelTurn', { turnId: turn.id });
 
     const { changes } = await team.vendorMember.pullChanges();
 
-    expect(changes).toMatchObject({ turns: [{ isSummary: true }], vendorAssignments: [] });
+    expect(changes).toMatchObject({
+      turns: [{ isSummary: true }],
+      vendorAssignments: [{ id: assignmentId }],
+      activityEntries: [],
+    });
   });
 
   it('does not learn the id of a turn that they were never assigned to', async () => {
