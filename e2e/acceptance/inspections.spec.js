@@ -47,10 +47,7 @@ async function expectPhotoLoaded(page) {
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 }
 
-test('acceptance check 10: a failure is reported with its photo and blocks ready', async ({
-  team,
-  openDevice,
-}) => {
+test('a failure is reported with its photo and blocks ready', async ({ team, openDevice }) => {
   await createInspectionTemplate(team, TEMPLATE);
   await team.createTurn({ punchItems: [] });
   const page = await openDevice(team.serviceManager);
