@@ -1,18 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { RADII, SPACING, TAP_SIZE, useTheme } from '../../theme';
 import { ButtonRow } from './ButtonRow';
 import { useIsSheetCovered } from './SheetHost';
@@ -21,17 +15,6 @@ import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
 const CLOSED_INDEX = -1;
-
-function useAndroidBackButton(onPress) {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
 
 /**
  * A bottom sheet that is open while it is mounted and its screen is focused. Its content renders in

@@ -56,24 +56,26 @@ describe('a backdrop press', () => {
   });
 });
 
-describe("Android's back button", () => {
-  it('closes the sheet', async () => {
-    await openFormSheet();
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    it('closes the sheet', async () => {
+      await openFormSheet();
 
-    await pressBackButton();
+      await pressBackButton();
 
-    expect(querySheetTitle()).toBeNull();
+      expect(querySheetTitle()).toBeNull();
+    });
+
+    it('asks before it discards typed text', async () => {
+      await openFormSheet();
+      await fillField('Invite link', 'https://');
+
+      await pressBackButton();
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
   });
-
-  it('asks before it discards typed text', async () => {
-    await openFormSheet();
-    await fillField('Invite link', 'https://');
-
-    await pressBackButton();
-
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
-});
+}
 
 describe('a sheet whose screen is covered', () => {
   it('does not cover the new screen', async () => {

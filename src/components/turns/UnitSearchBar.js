@@ -1,23 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { SPACING } from '../../theme';
 import { IconButton, TextBox } from '../common';
 
 /** Replaces a tab's header during a search. Android's back button closes it. */
 export function UnitSearchBar({ query, onChange, onClose }) {
   const { t } = useTranslation();
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBackButton(onClose);
 
   return (
     <View style={styles.bar}>

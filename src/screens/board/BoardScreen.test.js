@@ -6,7 +6,7 @@ import {
   getRelativeDate,
 } from '@keyturn/domain/test/support/argumentBuilders';
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer';
 import { createTeam } from '../../../dev/testing/createTeam';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -217,16 +217,18 @@ describe('the Board controls', () => {
     expect(screen.queryByRole('button', { name: 'New turn' })).toBeNull();
   });
 
-  it('close the search on the hardware back button', async () => {
-    await renderBoard();
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await pressButton('Search');
-    const [, pressBackButton] = addEventListener.mock.lastCall;
+  if (Platform.OS === 'android') {
+    it('close the search on the hardware back button', async () => {
+      await renderBoard();
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await pressButton('Search');
+      const [, pressBackButton] = addEventListener.mock.lastCall;
 
-    await act(async () => pressBackButton());
+      await act(async () => pressBackButton());
 
-    expect(screen.queryByLabelText('Search by unit')).toBeNull();
-  });
+      expect(screen.queryByLabelText('Search by unit')).toBeNull();
+    });
+  }
 
   it('give a tech the schedule in place of the menu', async () => {
     await renderBoard(team.tech);
