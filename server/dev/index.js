@@ -11,9 +11,9 @@ try {
     databaseName: databaseUrl.pathname.slice(1) || 'keyturn_dev',
   });
   await seedDemoWorkspace(server.services);
-  const { publicUrl } = server.services.config;
+  const { publicUrl, port } = server.services.config;
   console.log(`API: ${publicUrl}`);
-  console.log(`Mail inbox: ${publicUrl}/dev/inbox`);
+  console.log(`Mail inbox: http://localhost:${port}/dev/inbox`);
 } catch (error) {
   if (!CONNECTION_ERROR_CODES.includes(error.code)) throw error;
   console.error(
