@@ -21,6 +21,8 @@ export function CardSeparator() {
 
 /**
  * A FlashList of synced rows, with pull-to-refresh and the first-sync states. Items need an `id`.
+ * `data` must not come from `useDeferredValue` or a transition: FlashList stores it while rendering,
+ * so it throws when React interrupts that render.
  * @param {{emptyState: React.ReactElement, startsWithSectionHeader?: boolean}} props Other props go to FlashList.
  */
 export function List({ emptyState, startsWithSectionHeader = false, ...listProps }) {

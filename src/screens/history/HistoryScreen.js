@@ -1,6 +1,6 @@
 import { groupBy } from '@keyturn/domain';
 import dayjs from 'dayjs';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState, Screen, ScreenHeader, SectionedList } from '../../components/common';
@@ -29,11 +29,7 @@ export function HistoryScreen({ navigation }) {
   const property = useSelector(selectPropertiesById)[filters.propertyId];
   const allEntries = useFocusedSelector(selectHistoryEntries);
 
-  const deferredFilters = useDeferredValue(filters);
-  const entries = useMemo(
-    () => filterHistoryEntries(allEntries, deferredFilters),
-    [allEntries, deferredFilters],
-  );
+  const entries = useMemo(() => filterHistoryEntries(allEntries, filters), [allEntries, filters]);
   const sections = useMemo(
     () => buildMonthSections(entries, t, i18n.language),
     [entries, t, i18n.language],
