@@ -19,10 +19,10 @@ function convertError(error) {
 }
 
 /** Express error middleware that responds with `{error: {code, message, details}}`. */
-export function handleError(error, request, response, next) {
+export function handleError(error, _request, response, next) {
   if (response.headersSent) return next(error);
   const apiError = convertError(error);
-  if (apiError.code === 'internal_error') request.log.error({ err: error }, 'Request failed');
+  if (apiError.code === 'internal_error') response.locals.error = error;
   if (apiError.code === 'rate_limited') {
     response.set('Retry-After', String(apiError.details.retryAfterSeconds));
   }
