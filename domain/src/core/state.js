@@ -63,7 +63,17 @@ export function excludeDeleted(rows) {
   return rows.filter((row) => !row.deleted);
 }
 
+function upsertRow(rows, changedRow) {
+  const index = rows.findIndex((row) => row.id === changedRow.id);
+  const mergedRows = [...rows];
+  mergedRows[index === -1 ? rows.length : index] = changedRow;
+  return mergedRows;
+}
+
 function upsertRows(rows, changedRows) {
+  // Most mutations change one row of a collection, which needs no index by id.
+  if (changedRows.length === 1) return upsertRow(rows, changedRows[0]);
+
   const newRowsById = new Map(changedRows.map((row) => [row.id, row]));
   const existingRows = rows.map((row) => {
     const changedRow = newRowsById.get(row.id);

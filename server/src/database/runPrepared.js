@@ -1,3 +1,6 @@
+/** Bounds the memory of each connection, since writes combine their clauses in many ways. */
+const MAX_PREPARED_COUNT = 200;
+
 const statementsBySql = new Map();
 
 function compileStatement(sql) {
@@ -6,7 +9,17 @@ function compileStatement(sql) {
     if (!parameterNames.includes(name)) parameterNames.push(name);
     return `$${parameterNames.indexOf(name) + 1}`;
   });
-  return { name: `statement_${statementsBySql.size}`, text, parameterNames };
+  return { text, parameterNames };
+}
+
+/** PostgreSQL keeps only a statement that has a `name`. */
+function getStatement(sql) {
+  if (!statementsBySql.has(sql) && statementsBySql.size < MAX_PREPARED_COUNT)
+    statementsBySql.set(sql, {
+      ...compileStatement(sql),
+      name: `statement_${statementsBySql.size}`,
+    });
+  return statementsBySql.get(sql) ?? compileStatement(sql);
 }
 
 /**
@@ -16,10 +29,14 @@ function compileStatement(sql) {
  * @param {Record<string, unknown>} parameters
  * @returns {Promise<object[]>} The result rows.
  */
-export async function runPrepared(database, sql, parameters) {
-  if (!statementsBySql.has(sql)) statementsBySql.set(sql, compileStatement(sql));
-  const { name, text, parameterNames } = statementsBySql.get(sql);
+export async function runPrepared({ client }, sql, parameters) {
+  const { name, text, parameterNames } = getStatement(sql);
   const values = parameterNames.map((parameterName) => parameters[parameterName]);
-  const { rows } = await database.raw(text).options({ name, values });
-  return rows;
+  const connection = await client.acquireConnection();
+  try {
+    const { rows } = await connection.query({ name, text, values });
+    return rows;
+  } finally {
+    await client.releaseConnection(connection);
+  }
 }

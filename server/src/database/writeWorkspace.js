@@ -1,20 +1,27 @@
 import { ApiError } from '../http/ApiError.js';
 import { runPrepared } from './runPrepared.js';
 
-const INCREMENT_VERSION_SQL = `
-  with head as (
-    update workspace_versions set version = version + 1, commit_id = gen_random_uuid()
-    where workspace_id = $workspaceId
-    returning workspace_id, version, commit_id
-  )
-  insert into workspace_commits (workspace_id, version, commit_id)
-  select workspace_id, version, commit_id from head
-  returning version`;
-
 /**
- * Increments the workspace's version and returns it. The row lock lasts until `transaction` ends,
- * so versions commit in order and a pull cursor never skips a row.
+ * Returns the `with` clauses that increment the version of the workspace `$workspaceId`. The row
+ * lock lasts until the transaction ends, so versions commit in order and a cursor never skips a row.
+ * @param {string} condition SQL on the version row. The clause `head` holds the new commit, or no
+ *   row when `condition` is false.
  */
+export function buildIncrementClauses(condition) {
+  return `
+    head as (
+      update workspace_versions set version = version + 1, commit_id = gen_random_uuid()
+      where workspace_id = $workspaceId and ${condition}
+      returning version, commit_id
+    ), insert_commit as (
+      insert into workspace_commits (workspace_id, version, commit_id)
+      select $workspaceId, version, commit_id from head
+    )`;
+}
+
+const INCREMENT_VERSION_SQL = `with ${buildIncrementClauses('true')} select version from head`;
+
+/** Locks the workspace until `transaction` ends, and returns its new version. */
 export async function incrementVersion(transaction, workspaceId) {
   const [commit] = await runPrepared(transaction, INCREMENT_VERSION_SQL, { workspaceId });
   if (!commit) throw new ApiError('member_removed', `Workspace ${workspaceId} does not exist`);

@@ -19,7 +19,8 @@ import { receiveUpload } from './receiveUpload.js';
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
  * @property {{field: string, maxBytes: number}} [upload] Accepts a multipart body with one file.
- * @property {import('zod').ZodType} [response] Schema of the JSON value that `handle` returns.
+ * @property {import('zod').ZodType} [response] Schema of the value that `handle` returns, either as it
+ *   is or as a Buffer of JSON.
  * @property {string} [responseType] Media type of a response that `handle` sends itself. With
  *   neither `response` nor `responseType`, the status is 204.
  * @property {(input: {auth, params, query, body, file, request, response}, services: object) => unknown} handle
@@ -42,6 +43,12 @@ async function authorizeRequest(route, request, services) {
   return auth;
 }
 
+function sendJson(response, result) {
+  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(Buffer.isBuffer(result) ? result : JSON.stringify(result));
+}
+
 function createHandler(route, services) {
   return async (request, response) => {
     if (route.isRateLimited)
@@ -57,7 +64,7 @@ function createHandler(route, services) {
       services,
     );
 
-    if (route.response) response.set('Cache-Control', 'no-store').json(result);
+    if (route.response) sendJson(response, result);
     else if (!route.responseType) response.status(204).end();
   };
 }

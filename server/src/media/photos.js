@@ -35,7 +35,7 @@ export async function storePhoto({ database, mediaStore }, member, evidenceId, b
   await writeWorkspace(database, workspaceId, async (transaction, version) => {
     await transaction('evidence')
       .where({ workspaceId, id: evidenceId })
-      .update({ uploadState: 'uploaded', photoPath: `/media/${evidenceId}` });
+      .update({ uploadState: 'uploaded', photoPath: `/media/${evidenceId}`, version });
     await transaction('turns').where({ workspaceId, id: evidence.turnId }).update({ version });
   });
 }

@@ -1,6 +1,5 @@
 import { getStallCause, groupBy, updateStallFlags } from '@keyturn/domain';
-import { writeWorkspace } from '../database/writeWorkspace.js';
-import { beginUnitOfWork } from '../sync/beginUnitOfWork.js';
+import { runUnitOfWork } from '../sync/runUnitOfWork.js';
 
 /** Bounds how long the job holds a workspace's lock. */
 const TURNS_PER_TRANSACTION = 50;
@@ -24,20 +23,14 @@ function listOpenAssignments(database) {
     .select('timeZone', 'skipsStallForFutureBookings');
 }
 
-/** The flags are read again under the workspace's lock, so concurrent runs notify once per stall. */
+/** The unit of work reads the flags again, so concurrent runs notify once per stall. */
 function updateTurns(services, workspaceId, turnIds) {
-  return writeWorkspace(services.database, workspaceId, async (transaction, version) => {
-    const unitOfWork = await beginUnitOfWork(services, transaction, {
-      workspaceId,
-      version,
-      turnIds,
-    });
+  return runUnitOfWork(services, { workspaceId, turnIds }, (unitOfWork) => {
     const now = services.clock.getNow();
     for (const turnId of turnIds) {
       const turnState = unitOfWork.getTurnState(turnId);
       unitOfWork.applyChanges(turnId, updateStallFlags(turnState, unitOfWork.workspaceState, now));
     }
-    await unitOfWork.saveChanges();
   });
 }
 

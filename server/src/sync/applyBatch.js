@@ -1,11 +1,9 @@
 import { DomainError, findRow, getMutationTurnId, runMutation } from '@keyturn/domain';
 import { assertActiveMember } from '../auth/authenticateRequest.js';
-import { writeWorkspace } from '../database/writeWorkspace.js';
 import { describeError } from '../http/ApiError.js';
 import { idSchema } from '../http/schemas.js';
-import { beginUnitOfWork } from './beginUnitOfWork.js';
 import { listOccurrenceTimes } from './listOccurrenceTimes.js';
-import { loadStoredResults, storeResults } from './mutationResults.js';
+import { runUnitOfWork } from './runUnitOfWork.js';
 
 export function createRejection(id, error) {
   return { id, status: 'rejected', error: describeError(error) };
@@ -42,48 +40,35 @@ function describeResult({ id, memberId, status, error }, actor) {
  * @param {{member: object, sentAt: string, receivedAt: string}} origin
  * @param {object[]} mutations
  */
-export function applyBatch(services, { member, sentAt, receivedAt }, mutations) {
-  const { database, logger } = services;
-  const { workspaceId } = member;
+export async function applyBatch(services, { member, sentAt, receivedAt }, mutations) {
   const turnIds = mutations.map(getMutationTurnId);
   const occurrenceTimes = listOccurrenceTimes(mutations, { sentAt, receivedAt });
+  const request = {
+    workspaceId: member.workspaceId,
+    turnIds: [...new Set(turnIds)].filter((turnId) => idSchema.safeParse(turnId).success),
+    mutationIds: mutations.map(({ id }) => id),
+    editorId: turnIds.includes(null) ? member.id : null,
+  };
 
-  return writeWorkspace(database, workspaceId, async (transaction, version) => {
-    const resultsById = await loadStoredResults(
-      transaction,
-      workspaceId,
-      mutations.map(({ id }) => id),
-    );
-    const unitOfWork = await beginUnitOfWork(services, transaction, {
-      workspaceId,
-      version,
-      turnIds: [...new Set(turnIds)].filter((turnId) => idSchema.safeParse(turnId).success),
-      editorId: turnIds.includes(null) ? member.id : null,
-    });
+  const { getResult } = await runUnitOfWork(services, request, (unitOfWork) => {
     const actor = findRow(unitOfWork.workspaceState.members, member.id);
     assertActiveMember(actor);
-
-    const newResults = [];
     for (const [index, mutation] of mutations.entries()) {
-      if (resultsById.has(mutation.id)) continue;
+      if (unitOfWork.getResult(mutation.id)) continue;
       const origin = { actor, occurredAt: occurrenceTimes[index], receivedAt };
-      const result = applyMutation(logger, unitOfWork, mutation, origin);
-      resultsById.set(mutation.id, { ...result, memberId: actor.id });
-      newResults.push(result);
+      const result = applyMutation(services.logger, unitOfWork, mutation, origin);
+      unitOfWork.addResult({ ...result, memberId: actor.id });
     }
-
-    await storeResults(transaction, actor, newResults);
-    await unitOfWork.saveChanges();
-    return mutations.map(({ id }) => describeResult(resultsById.get(id), actor));
   });
+  return mutations.map(({ id }) => describeResult(getResult(id), member));
 }
 
 /** Stores and returns `rejection`, unless a concurrent request has stored a result for its id. */
-export function storeRejection({ database }, member, rejection) {
-  return writeWorkspace(database, member.workspaceId, async (transaction) => {
-    const resultsById = await loadStoredResults(transaction, member.workspaceId, [rejection.id]);
-    if (resultsById.has(rejection.id)) return describeResult(resultsById.get(rejection.id), member);
-    await storeResults(transaction, member, [rejection]);
-    return rejection;
+export async function storeRejection(services, member, rejection) {
+  const request = { workspaceId: member.workspaceId, mutationIds: [rejection.id] };
+  const { getResult } = await runUnitOfWork(services, request, (unitOfWork) => {
+    if (!unitOfWork.getResult(rejection.id))
+      unitOfWork.addResult({ ...rejection, memberId: member.id });
   });
+  return describeResult(getResult(rejection.id), member);
 }

@@ -1,31 +1,46 @@
-import { groupChangesByTurn, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
+import { groupChangesByTurn, mergeTurnChanges, TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
 import { LRUCache } from 'lru-cache';
 import { runPrepared } from '../database/runPrepared.js';
 import { selectCollection } from './tables.js';
 
-/** About 50 MB of heap, or 650 turns with 60 punch items and 100 activity entries each. */
+/** About 650 turns with 60 punch items and 100 activity entries each. */
 const MAX_ROW_COUNT = 150_000;
 
 /**
- * Returns a select expression named `revisionsByTurnId`. A revision names the commit that last
- * changed a turn. A version alone would not do: a rollback or a restored backup reuses versions.
- * @param {string} condition SQL that selects the turns.
+ * Returns a select expression named `revisionsByTurnId`. A revision, `<version>/<commitId>`, names
+ * the commit that last changed a turn. A version alone would not do: a rollback or a restored backup
+ * reuses versions.
+ * @param {string} [turnQuery] SQL that selects the `id` and `version` of the turns.
  */
-export function selectRevisions(condition) {
+export function selectRevisions(
+  turnQuery = 'select id, version from turns where workspace_id = $workspaceId and id = any($turnIds)',
+) {
   return `(
     select coalesce(json_object_agg(id, concat(version, '/', (
       select commit_id from workspace_commits
-      where workspace_id = $workspaceId and version = turns.version
+      where workspace_id = $workspaceId and version = turn.version
     ))), '{}')
-    from turns where workspace_id = $workspaceId and ${condition}
+    from (${turnQuery}) turn
   ) as "revisionsByTurnId"`;
 }
 
 const STORED_ROWS = { includesFieldWrites: true };
+const UNCACHED_ROW_CONDITION = `
+  turn_id = any($turnIds) and version > coalesce((base.versions ->> turn_id)::bigint, -1)`;
+
+// `base` omits a cached revision that is not in the database's history, so that turn is read whole.
 const READ_TURNS_SQL = `
-  select ${selectRevisions('id = any($turnIds)')},
+  with base as (
+    select coalesce(jsonb_object_agg(turn_id, version), '{}') as versions
+    from unnest($turnIds::text[], $cachedRevisions::text[]) as cached(turn_id, revision)
+    join workspace_commits on workspace_id = $workspaceId
+      and version = split_part(revision, '/', 1)::bigint
+      and commit_id::text = split_part(revision, '/', 2)
+  )
+  select base.versions as "baseVersionsByTurnId", ${selectRevisions()},
     ${selectCollection('turns', 'id = any($turnIds)', STORED_ROWS)},
-    ${TURN_CHILD_COLLECTIONS.map((name) => selectCollection(name, 'turn_id = any($turnIds)', STORED_ROWS))}`;
+    ${TURN_CHILD_COLLECTIONS.map((name) => selectCollection(name, UNCACHED_ROW_CONDITION, STORED_ROWS))}
+  from base`;
 
 function countRows({ turnState }) {
   return TURN_CHILD_COLLECTIONS.reduce((sum, collection) => sum + turnState[collection].length, 1);
@@ -45,6 +60,25 @@ export function createTurnCache() {
     entriesByKey.set(`${workspaceId}/${id}`, { revision, turnState });
   }
 
+  /** Returns the current entry of each turn. Only the rows that its cached entry lacks are read. */
+  async function readEntries(database, workspaceId, turnIds) {
+    const cachedEntries = turnIds.map((turnId) => entriesByKey.get(`${workspaceId}/${turnId}`));
+    const [rows] = await runPrepared(database, READ_TURNS_SQL, {
+      workspaceId,
+      turnIds,
+      cachedRevisions: cachedEntries.map((entry) => entry?.revision),
+    });
+    return groupChangesByTurn(rows).map(({ turn, ...childRows }) => {
+      const baseState = Object.hasOwn(rows.baseVersionsByTurnId, turn.id)
+        ? cachedEntries[turnIds.indexOf(turn.id)].turnState
+        : undefined;
+      return {
+        revision: rows.revisionsByTurnId[turn.id],
+        turnState: mergeTurnChanges(baseState, { turns: [turn], ...childRows }),
+      };
+    });
+  }
+
   /**
    * Returns the turns at the given revisions, with `fieldWrites`.
    * @param {import('knex').Knex} database A Knex instance or transaction.
@@ -55,26 +89,20 @@ export function createTurnCache() {
    */
   async function loadTurns(database, workspaceId, revisionsByTurnId) {
     const turnStatesById = new Map();
-    const missingIds = [];
+    const outdatedIds = [];
     for (const [turnId, revision] of Object.entries(revisionsByTurnId)) {
       const entry = entriesByKey.get(`${workspaceId}/${turnId}`);
       if (entry?.revision === revision) turnStatesById.set(turnId, entry.turnState);
-      else missingIds.push(turnId);
+      else outdatedIds.push(turnId);
     }
-    if (missingIds.length === 0) return turnStatesById;
+    if (outdatedIds.length === 0) return turnStatesById;
 
-    const [rows] = await runPrepared(database, READ_TURNS_SQL, {
-      workspaceId,
-      turnIds: missingIds,
-    });
-    for (const turnState of groupChangesByTurn(rows)) {
-      storeTurn(turnState, rows.revisionsByTurnId[turnState.turn.id]);
-      turnStatesById.set(turnState.turn.id, turnState);
+    for (const { revision, turnState } of await readEntries(database, workspaceId, outdatedIds)) {
+      const { id } = turnState.turn;
+      storeTurn(turnState, revision);
+      if (revision === revisionsByTurnId[id]) turnStatesById.set(id, turnState);
     }
-    const isCurrent = missingIds.every(
-      (id) => rows.revisionsByTurnId[id] === revisionsByTurnId[id],
-    );
-    return isCurrent ? turnStatesById : null;
+    return outdatedIds.every((id) => turnStatesById.has(id)) ? turnStatesById : null;
   }
 
   return { loadTurns, storeTurn, clearTurns: () => entriesByKey.clear() };

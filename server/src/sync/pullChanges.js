@@ -1,18 +1,17 @@
 import {
   canSeeTurn,
-  createWorkspaceState,
   filterTurnState,
   filterWorkspaceState,
   findRow,
   groupChangesByTurn,
 } from '@keyturn/domain';
 import { assertActiveMember } from '../auth/authenticateRequest.js';
-import { buildChanges } from './buildChanges.js';
 import { decodeCursor, encodeCursor, getScopeHash } from './cursor.js';
-import { omitFieldWrites } from './omitFieldWrites.js';
+import { encodeChanges } from './encodeChanges.js';
 import { readPage } from './readPage.js';
+import { COLLECTIONS } from './tables.js';
 
-const NO_CHANGES = buildChanges(createWorkspaceState(), []);
+const NO_CHANGES = Object.fromEntries(COLLECTIONS.map((collection) => [collection, []]));
 
 function getNextCursor(member, cursor, page) {
   const nextCursor = {
@@ -25,24 +24,20 @@ function getNextCursor(member, cursor, page) {
   return { ...nextCursor, page: { ...page.lastTurn, summaryVersion } };
 }
 
-function filterPage(member, page) {
+function encodeVisibleRows(member, page, fields) {
   const summaries = page.turns.map((turn) => ({ ...turn, isSummary: true }));
   const turnStates = [
     ...groupChangesByTurn({ ...page, turns: summaries }),
     ...page.turnStatesById.values(),
   ];
-  const visibleStates = turnStates
-    .map((turnState) => filterTurnState(member, omitFieldWrites(turnState)))
-    .filter(Boolean);
-  return {
-    changes: buildChanges(
-      filterWorkspaceState(member, page, page.vendorPropertyIds),
-      visibleStates,
-    ),
-    removedTurnIds: turnStates
-      .filter((turnState) => !canSeeTurn(member, turnState))
-      .map(({ turn }) => turn.id),
-  };
+  const removedTurnIds = turnStates
+    .filter((turnState) => !canSeeTurn(member, turnState))
+    .map(({ turn }) => turn.id);
+  return encodeChanges(
+    filterWorkspaceState(member, page, page.vendorPropertyIds),
+    turnStates.map((turnState) => filterTurnState(member, turnState)).filter(Boolean),
+    { ...fields, removedTurnIds },
+  );
 }
 
 async function pullPage(services, { member, cursor, requiresReset }) {
@@ -56,30 +51,25 @@ async function pullPage(services, { member, cursor, requiresReset }) {
     return pullPage(services, { member: currentMember, cursor: null, requiresReset: true });
   }
 
-  return {
+  return encodeVisibleRows(member, page, {
     cursor: encodeCursor(getNextCursor(member, cursor, page)),
     hasMore: page.hasMore,
     requiresReset,
-    ...filterPage(member, page),
-  };
+  });
 }
 
 /**
- * Returns the next page of changes that the member may see.
+ * Returns the next page of changes that the member may see, as a value or as its JSON bytes.
  * @param {object} services
- * @param {{member: object, head: {commitId: string}}} auth
+ * @param {{member: object, head: {version: number, commitId: string}}} auth
  * @param {string} [since] The cursor of the previous response. One that no longer applies, after a
  *   scope change or a restored backup, yields a first pull with `requiresReset`.
  */
 export async function pullChanges(services, { member, head }, since) {
-  const cursor = since ? decodeCursor(since) : null;
-  if (cursor?.scopeHash !== getScopeHash(member)) {
-    return pullPage(services, { member, cursor: null, requiresReset: Boolean(since) });
-  }
+  const scopeHash = getScopeHash(member);
 
   // Every pull of a Vendor carries all their properties, so it is never empty.
-  const isUpToDate = cursor.commitId === head.commitId && !cursor.page && member.role !== 'Vendor';
-  if (isUpToDate) {
+  if (since === encodeCursor({ ...head, scopeHash }) && member.role !== 'Vendor') {
     return {
       cursor: since,
       hasMore: false,
@@ -87,6 +77,11 @@ export async function pullChanges(services, { member, head }, since) {
       changes: NO_CHANGES,
       removedTurnIds: [],
     };
+  }
+
+  const cursor = since ? decodeCursor(since) : null;
+  if (cursor?.scopeHash !== scopeHash) {
+    return pullPage(services, { member, cursor: null, requiresReset: Boolean(since) });
   }
   return pullPage(services, { member, cursor, requiresReset: false });
 }

@@ -69,7 +69,7 @@ const READ_PAGE_SQL = `
     ${changedRowColumns.join(', ')},
     ${selectCollection('properties', '(version > $version or $vendorId is not null)')},
     ${selectCollection('notifications', NOTIFICATION_CONDITION)},
-    ${selectRevisions('id = any(array(select id from page where not is_summary))')},
+    ${selectRevisions('select id, version from page where not is_summary')},
     ${selectCollection('turns', `id = any(${SUMMARY_IDS})`)},
     -- The summaries of a Vendor keep their assignments, which are their finished jobs.
     ${selectCollection('vendorAssignments', `vendor_id = $vendorId and turn_id = any(${SUMMARY_IDS})`)}

@@ -6,7 +6,7 @@ import {
 } from '@keyturn/domain';
 import { runPrepared } from '../database/runPrepared.js';
 import { ApiError } from '../http/ApiError.js';
-import { buildChanges } from './buildChanges.js';
+import { encodeChanges } from './encodeChanges.js';
 import { selectCollection } from './tables.js';
 
 const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
@@ -14,7 +14,7 @@ const childRowColumns = TURN_CHILD_COLLECTIONS.map((collection) =>
 );
 const READ_TURN_SQL = `select ${selectCollection('turns', 'id = $turnId')}, ${childRowColumns.join(', ')}`;
 
-/** Returns the rows of one turn that `member` may see, as `changes`. */
+/** Returns the JSON bytes of `{changes}`, with the rows of one turn that `member` may see. */
 export async function readTurn(database, member, turnId) {
   const [rows] = await runPrepared(database, READ_TURN_SQL, {
     workspaceId: member.workspaceId,
@@ -23,5 +23,5 @@ export async function readTurn(database, member, turnId) {
   const [turnState] = groupChangesByTurn(rows);
   const visibleState = turnState && filterTurnState(member, turnState);
   if (!visibleState) throw new ApiError('not_found', `No turn with id ${turnId}`);
-  return buildChanges(createWorkspaceState(), [visibleState]);
+  return encodeChanges(createWorkspaceState(), [visibleState]);
 }

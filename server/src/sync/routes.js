@@ -39,8 +39,6 @@ export const syncRoutes = [
     path: '/turns/:id',
     params: z.object({ id: idSchema }),
     response: z.object({ changes: changesSchema }),
-    handle: async ({ auth, params }, { database }) => ({
-      changes: await readTurn(database, auth.member, params.id),
-    }),
+    handle: ({ auth, params }, { database }) => readTurn(database, auth.member, params.id),
   },
 ];

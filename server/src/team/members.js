@@ -34,7 +34,7 @@ export async function saveMember(services, transaction, { actor, memberId, versi
     .where({ id: memberId })
     .update({ ...fields, version })
     .returning(listFieldNames('members'));
-  await unassignTurns(services, transaction, { member, actor, version });
+  await unassignTurns(services, transaction, { member, actor });
   return member;
 }
 

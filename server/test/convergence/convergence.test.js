@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { combineChanges } from '@keyturn/domain';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
+import { createApp } from '../../src/createApp.js';
+import { createTurnCache } from '../../src/sync/createTurnCache.js';
 import { expectConverged } from '../support/expectConverged.js';
 import { pullAllPages, readTurnRows } from '../support/syncReads.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -14,6 +17,16 @@ const SCHEDULE_TIMEOUT_MS = 10_000;
 const SHRINK_TIMEOUT_MS = 30_000;
 
 const server = useTestServer({ environment: { SYNC_PAGE_SIZE: '1' } });
+let secondApiUrl;
+
+// A second API with a turn cache of its own, like another process on the same database.
+beforeAll(async () => {
+  const app = createApp({ ...server.services, turnCache: createTurnCache() });
+  const httpServer = app.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  secondApiUrl = `http://127.0.0.1:${httpServer.address().port}`;
+  return () => httpServer.close();
+});
 
 function hasUnsentWork(device) {
   return [...device.listOutbox(), ...device.listUploads()].some(({ status }) =>
@@ -75,7 +88,7 @@ async function expectNoLostWork({ team, actions, results, devices }) {
 }
 
 async function runSchedule(steps) {
-  const simulation = await createSimulation(server);
+  const simulation = await createSimulation(server, secondApiUrl);
   const { devices, getClient } = simulation;
 
   for (const step of steps) await runStep(simulation, step);

@@ -30,11 +30,16 @@ function createInitialTurns(
   ]);
 }
 
-/** Creates a workspace with one synced device for each member, and records what crosses the network. */
-export async function createSimulation(server) {
+/**
+ * Creates a workspace with one synced device for each member, and records what crosses the network.
+ * @param {object} server
+ * @param {string} secondApiUrl Receives every third request of the devices.
+ */
+export async function createSimulation(server, secondApiUrl) {
   const team = await createSyncTeam(server);
   const { manager, serviceManager, tech, otherTech, vendorMember, regionalManager } = team;
   const clients = [manager, serviceManager, tech, otherTech, vendorMember, regionalManager];
+  let requestCount = 0;
   let idCount = 0;
   // Ids sort in order of creation, so a seed selects the same rows in every run.
   const createId = () => `id-${team.workspaceId}-${String((idCount += 1)).padStart(6, '0')}`;
@@ -72,7 +77,9 @@ export async function createSimulation(server) {
       const event = device.networkEvents.shift();
       if (typeof event === 'function') await event();
       if (event === 'loseRequest') throw INJECTED_ERROR;
-      const body = await sendRequest(config);
+      requestCount += 1;
+      const baseURL = requestCount % 3 === 0 ? secondApiUrl : server.url;
+      const body = await sendRequest({ ...config, baseURL });
       recordResponse(device, config, body);
       if (event === 'loseResponse') throw INJECTED_ERROR;
       return body;

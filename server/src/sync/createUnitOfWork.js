@@ -5,8 +5,6 @@ import {
   mergeWorkspaceChanges,
   TURN_CHILD_COLLECTIONS,
 } from '@keyturn/domain';
-import { loadState } from './loadState.js';
-import { saveRows } from './saveRows.js';
 import { pickStoredFields } from './tables.js';
 
 /** Reduces the rows to their columns, and adds the turn of a changed child row, so that its version is set. */
@@ -23,14 +21,11 @@ function normalizeChanges(changes, turnState) {
 }
 
 /**
- * Loads part of a workspace, collects the changes of domain functions in memory and writes them
- * together. The result is also the `reader` of `runMutation`.
- * @param {object} services
- * @param {import('knex').Knex.Transaction} transaction A transaction of `writeWorkspace`.
- * @param {{workspaceId: string, version: number, turnIds: string[], editorId?: string|null}} request See `loadState`.
+ * Collects the changes of domain functions in memory. The result is also the `reader` of `runMutation`.
+ * @param {import('./loadState.js').LoadedState} loaded
  */
-export async function beginUnitOfWork({ turnCache, pushGateway }, transaction, request) {
-  const loaded = await loadState(turnCache, transaction, request);
+export function createUnitOfWork(loaded) {
+  const resultsById = new Map(loaded.mutationResults.map((result) => [result.id, result]));
   const turnStatesById = new Map(loaded.turnStatesById);
   const writesByKey = new Map();
   let { workspaceState } = loaded;
@@ -73,17 +68,14 @@ export async function beginUnitOfWork({ turnCache, pushGateway }, transaction, r
       if (turnId) turnStatesById.set(turnId, mergeTurnChanges(turnState, changes));
     },
 
-    /** Writes the changed rows and hands each new notification to `pushGateway`. */
-    async saveChanges() {
-      const writes = [...writesByKey.values()];
-      await saveRows(transaction, request, writes);
+    getResult: (mutationId) => resultsById.get(mutationId),
 
-      for (const { collection, operation, row } of writes) {
-        if (collection === 'turns')
-          turnCache.storeTurn(turnStatesById.get(row.id), loaded.nextRevision);
-        if (collection === 'notifications' && operation === 'insert')
-          await pushGateway.notify(row.memberId, row, transaction);
-      }
+    /** @param {{id: string, memberId: string, status: string, error?: object}} row */
+    addResult(row) {
+      resultsById.set(row.id, row);
+      recordWrite('mutationResults', row);
     },
+
+    listWrites: () => [...writesByKey.values()],
   };
 }
