@@ -1,4 +1,5 @@
 export * from './checklists.js';
+export * from './compareStrings.js';
 export * from './dates.js';
 export * from './DomainError.js';
 export * from './enums.js';

@@ -28,7 +28,9 @@ function getWeekStart(date) {
 
 /** Returns every week from that of the first result to the current one, including empty weeks. */
 function summarizeWeeks(results, currentDates) {
-  const resultsByWeek = groupBy(results, ({ finishedDate }) => getWeekStart(finishedDate));
+  const finishedDates = [...new Set(results.map(({ finishedDate }) => finishedDate))];
+  const weekStartsByDate = new Map(finishedDates.map((date) => [date, getWeekStart(date)]));
+  const resultsByWeek = groupBy(results, ({ finishedDate }) => weekStartsByDate.get(finishedDate));
   const dates = [...resultsByWeek.keys(), ...currentDates.map(getWeekStart)].sort();
   const weeks = [];
   for (let date = dates[0]; date <= dates[dates.length - 1]; date = addDays(date, DAYS_PER_WEEK)) {
@@ -48,7 +50,14 @@ function summarizeExtensions(results) {
 /** Only a completed job with a scheduled date counts. The vendor with most late jobs is first. */
 function listLateVendors(results) {
   const jobs = results
-    .flatMap((result) => result.turn.outcome.vendorJobs.map((job) => ({ ...job, result })))
+    .flatMap((result) =>
+      result.turn.outcome.vendorJobs.map(({ vendorId, trade, daysLate }) => ({
+        vendorId,
+        trade,
+        daysLate,
+        result,
+      })),
+    )
     .filter(({ daysLate }) => daysLate !== null);
   return [...groupBy(jobs, ({ vendorId }) => vendorId)]
     .map(([vendorId, vendorJobs]) => ({

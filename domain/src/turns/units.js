@@ -1,3 +1,5 @@
+import { compareStrings } from '../core/index.js';
+
 /** Returns a key that is equal for two labels of the same unit: trimmed, letter case ignored. */
 export function getUnitKey({ propertyId, unit }) {
   return `${propertyId}/${unit.trim().toLowerCase()}`;
@@ -9,7 +11,5 @@ export function getUnitSortKey(unit) {
 }
 
 export function compareUnits(unitA, unitB) {
-  const [keyA, keyB] = [getUnitSortKey(unitA), getUnitSortKey(unitB)];
-  if (keyA === keyB) return 0;
-  return keyA < keyB ? -1 : 1;
+  return compareStrings(getUnitSortKey(unitA), getUnitSortKey(unitB));
 }

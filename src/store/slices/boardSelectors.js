@@ -5,10 +5,11 @@ import {
   getUnitSortKey,
   getUrgency,
   isMoveInAtRisk,
+  isTurnClosed,
 } from '@keyturn/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { matchesUnitQuery } from '../../services/turns/unitLabels';
-import { selectActiveTurnStates, selectTurnStates } from './turnSelectors';
+import { selectProjection, selectTurnStates } from './turnSelectors';
 import { selectTodayByPropertyId } from './workspaceSelectors';
 
 /** An entry keeps its identity until its turn or the date changes, so other cards do not render again. */
@@ -37,14 +38,31 @@ function compareEntries(a, b) {
   );
 }
 
+/** Returns an entry for each active turn whose property, and so its current date, is known. */
+function listEntries(turnStatesById, todayByPropertyId) {
+  return [...turnStatesById.values()]
+    .filter(({ turn }) => !isTurnClosed(turn) && turn.propertyId in todayByPropertyId)
+    .map((turnState) => getBoardEntry(turnState, todayByPropertyId[turnState.turn.propertyId]));
+}
+
+/** Changes only with a pull, so an action neither reads closed turns nor sorts the Board from scratch. */
+const selectConfirmedEntries = createSelector(
+  [(state) => selectProjection(state).confirmedTurnStates, selectTodayByPropertyId],
+  (turnStatesById, todayByPropertyId) =>
+    listEntries(turnStatesById, todayByPropertyId).sort(compareEntries),
+);
+
 /** The active turns: move-in at risk first, then fewest days to ready, then by unit. */
 export const selectBoardEntries = createSelector(
-  [selectActiveTurnStates, selectTodayByPropertyId],
-  (turnStates, todayByPropertyId) =>
-    turnStates
-      // An entry needs the current date at the turn's property.
-      .filter(({ turn }) => turn.propertyId in todayByPropertyId)
-      .map((turnState) => getBoardEntry(turnState, todayByPropertyId[turnState.turn.propertyId]))
+  [
+    selectConfirmedEntries,
+    (state) => selectProjection(state).pendingTurnStates,
+    selectTodayByPropertyId,
+  ],
+  (confirmedEntries, pendingTurnStates, todayByPropertyId) =>
+    confirmedEntries
+      .filter(({ id }) => !pendingTurnStates.has(id))
+      .concat(listEntries(pendingTurnStates, todayByPropertyId))
       .sort(compareEntries),
 );
 

@@ -18,17 +18,21 @@ function buildTurnState(unit, fields) {
   });
 }
 
-function buildState(turnStates, now = '2027-03-05T18:00:00Z') {
+function indexByTurnId(turnStates) {
+  return new Map(turnStates.map((turnState) => [turnState.turn.id, turnState]));
+}
+
+function buildState(turnStates, { pendingStates = [], now = '2027-03-05T18:00:00Z' } = {}) {
   const projection = {
     workspaceState: { properties: PROPERTIES },
-    confirmedTurnStates: new Map(turnStates.map((turnState) => [turnState.turn.id, turnState])),
-    pendingTurnStates: new Map(),
+    confirmedTurnStates: indexByTurnId(turnStates),
+    pendingTurnStates: indexByTurnId(pendingStates),
   };
   return { clock: { now }, replica: { projection } };
 }
 
-function listUnits(turnStates) {
-  return selectBoardEntries(buildState(turnStates)).map(({ turn }) => turn.unit);
+function listUnits(turnStates, options) {
+  return selectBoardEntries(buildState(turnStates, options)).map(({ turn }) => turn.unit);
 }
 
 describe('selectBoardEntries', () => {
@@ -55,10 +59,23 @@ describe('selectBoardEntries', () => {
     expect(listUnits([buildTurnState('1', { phase }), buildTurnState('2')])).toEqual(['2']);
   });
 
+  it('orders a turn by its unsent ready date', () => {
+    const turnStates = [buildTurnState('1'), buildTurnState('2')];
+    const pendingStates = [buildTurnState('2', { readyDate: '2027-03-09' })];
+
+    expect(listUnits(turnStates, { pendingStates })).toEqual(['2', '1']);
+  });
+
+  it('omits a turn that an unsent action closed', () => {
+    const pendingStates = [buildTurnState('1', { phase: 'cancelled' })];
+
+    expect(listUnits([buildTurnState('1')], { pendingStates })).toEqual([]);
+  });
+
   it('counts the days to ready from the date at each property', () => {
     const turnStates = [buildTurnState('1'), buildTurnState('2', { propertyId: 'palm' })];
 
-    const entries = selectBoardEntries(buildState(turnStates, '2027-03-06T07:00:00Z'));
+    const entries = selectBoardEntries(buildState(turnStates, { now: '2027-03-06T07:00:00Z' }));
 
     expect(entries.map(({ daysToReady }) => daysToReady)).toEqual([4, 5]);
   });

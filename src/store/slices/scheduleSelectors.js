@@ -1,5 +1,5 @@
-import { excludeDeleted, getUnitSortKey, groupBy } from '@keyturn/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { compareStrings, excludeDeleted, getUnitSortKey, groupBy } from '@keyturn/domain';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectTurnStates } from './turnSelectors';
 import { selectStalls } from './vendorSelectors';
 import { selectTodayByPropertyId } from './workspaceSelectors';
@@ -19,22 +19,18 @@ import { selectTodayByPropertyId } from './workspaceSelectors';
 const EVENT_TYPES = ['moveOut', 'vendorVisit', 'ready', 'moveIn'];
 
 function listTurnEvents({ turn, vendorAssignments }) {
-  if (turn.phase === 'cancelled') return [];
-  const createEvent = (type, date) => ({ id: `${turn.id}:${type}`, type, date, turn });
-  const moveIn = createEvent('moveIn', turn.moveInDate);
+  const moveIn = { type: 'moveIn', date: turn.moveInDate };
   if (turn.phase === 'ready') return [moveIn];
 
   const visits = excludeDeleted(vendorAssignments).map((assignment) => ({
-    id: assignment.id,
     type: 'vendorVisit',
     date: assignment.scheduledDate,
-    turn,
     assignment,
   }));
   return [
-    createEvent('moveOut', turn.moveOutDate),
+    { type: 'moveOut', date: turn.moveOutDate },
     ...visits,
-    createEvent('ready', turn.readyDate),
+    { type: 'ready', date: turn.readyDate },
     moveIn,
   ];
 }
@@ -44,20 +40,38 @@ function isUnfinishedWork({ type, assignment }) {
 }
 
 /**
- * Returns the events from today at each property onward, and earlier work that is unfinished.
- * @returns {ScheduleEvent[]}
+ * Returns a turn's events from `today` onward, and its earlier work that is unfinished.
+ * @type {(turnState: object, today: string) => ScheduleEvent[]}
  */
+const listCurrentEvents = weakMapMemoize((turnState, today) => {
+  const { turn } = turnState;
+  const unitSortKey = getUnitSortKey(turn.unit);
+  return listTurnEvents(turnState)
+    .filter((event) => event.date && (event.date >= today || isUnfinishedWork(event)))
+    .map(({ type, date, assignment }) => ({
+      id: assignment?.id ?? `${turn.id}:${type}`,
+      type,
+      date,
+      turn,
+      assignment,
+      isOverdue: date < today,
+      unitSortKey,
+    }));
+});
+
+/** An active turn always has its ready date; a ready turn has only its move-in. */
+function hasCurrentEvents({ phase, moveInDate }, today) {
+  if (!today || phase === 'cancelled') return false;
+  return phase !== 'ready' || (Boolean(moveInDate) && moveInDate >= today);
+}
+
+/** Returns the current events of all turns, ordered by unit. */
 function listScheduleEvents(turnStates, todayByPropertyId) {
-  return turnStates.flatMap((turnState) => {
-    const today = todayByPropertyId[turnState.turn.propertyId];
-    if (!today) return [];
-    const events = listTurnEvents(turnState).filter(
-      (event) => event.date && (event.date >= today || isUnfinishedWork(event)),
-    );
-    if (events.length === 0) return [];
-    const unitSortKey = getUnitSortKey(turnState.turn.unit);
-    return events.map((event) => ({ ...event, isOverdue: event.date < today, unitSortKey }));
-  });
+  return turnStates
+    .filter(({ turn }) => hasCurrentEvents(turn, todayByPropertyId[turn.propertyId]))
+    .map((turnState) => listCurrentEvents(turnState, todayByPropertyId[turnState.turn.propertyId]))
+    .sort((a, b) => compareStrings(a[0].unitSortKey, b[0].unitSortKey))
+    .flat();
 }
 
 function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
@@ -68,24 +82,27 @@ function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
   );
 }
 
-function compareEvents(a, b) {
-  if (a.isOverdue !== b.isOverdue) return a.isOverdue ? -1 : 1;
-  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-  if (a.type !== b.type) return EVENT_TYPES.indexOf(a.type) - EVENT_TYPES.indexOf(b.type);
-  if (a.unitSortKey === b.unitSortKey) return 0;
-  return a.unitSortKey < b.unitSortKey ? -1 : 1;
+/** Returns `events` by date and then type, in linear time. Events of one date and type keep their order. */
+function groupByDay(events) {
+  const eventsByDate = groupBy(events, ({ date }) => date);
+  return [...eventsByDate.keys()].sort().map((date) => {
+    const eventsByType = groupBy(eventsByDate.get(date), ({ type }) => type);
+    return { date, events: [].concat(...EVENT_TYPES.map((type) => eventsByType.get(type) ?? [])) };
+  });
 }
 
 /**
  * Groups the events that match `filter` by day. Overdue events come first, in a group with `date: null`.
- * @param {ScheduleEvent[]} events
+ * @param {ScheduleEvent[]} events Ordered by unit.
  * @param {{propertyId?: string|null, techId?: string|null, vendorId?: string|null}} filter
  * @returns {{date: string|null, events: ScheduleEvent[]}[]}
  */
 export function buildAgenda(events, filter) {
-  const sortedEvents = events.filter((event) => matchesFilter(event, filter)).sort(compareEvents);
-  const eventsByDate = groupBy(sortedEvents, ({ isOverdue, date }) => (isOverdue ? null : date));
-  return [...eventsByDate].map(([date, dayEvents]) => ({ date, events: dayEvents }));
+  const matchingEvents = events.filter((event) => matchesFilter(event, filter));
+  const days = groupByDay(matchingEvents.filter(({ isOverdue }) => !isOverdue));
+  const overdueDays = groupByDay(matchingEvents.filter(({ isOverdue }) => isOverdue));
+  if (overdueDays.length === 0) return days;
+  return [{ date: null, events: [].concat(...overdueDays.map((day) => day.events)) }, ...days];
 }
 
 export const selectScheduleEvents = createSelector(

@@ -43,7 +43,13 @@ const selectExtensionTasks = createSelector([selectBoardEntries, selectMember], 
 );
 
 const selectStallTasks = createSelector([selectStalls], (stalls) =>
-  stalls.map((stall) => ({ id: stall.assignment.id, type: 'stall', ...stall })),
+  stalls.map(({ turn, assignment, cause }) => ({
+    id: assignment.id,
+    type: 'stall',
+    turn,
+    assignment,
+    cause,
+  })),
 );
 
 // A turn whose tech has left the workspace needs a tech too.

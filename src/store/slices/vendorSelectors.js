@@ -6,7 +6,7 @@ import {
   listVisibleStalls,
   TRADES,
 } from '@keyturn/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectBoardEntries } from './boardSelectors';
 import { selectNow } from './clockSlice';
 import { selectActiveTurnStates, selectTurnStates } from './turnSelectors';
@@ -39,14 +39,23 @@ export function listUnassignedTrades(assignments) {
   );
 }
 
+/** A function that lists one turn's stalls, memoized until that turn or the clock changes. */
+const selectStallLister = createSelector(
+  [selectPropertiesById, selectNow],
+  (propertiesById, now) =>
+    weakMapMemoize((turnState) => {
+      const { turn } = turnState;
+      const stalls = listVisibleStalls(turnState, propertiesById[turn.propertyId], now);
+      return stalls.map(({ assignment, cause }) => ({ turn, assignment, cause }));
+    }),
+  // The default memoizer would keep a result for every past value of `now`.
+  { memoize: lruMemoize },
+);
+
 /** The stalls of all active turns in the Board's order, as `{turn, assignment, cause}`. */
 export const selectStalls = createSelector(
-  [selectBoardEntries, selectPropertiesById, selectNow],
-  (entries, propertiesById, now) =>
-    entries.flatMap(({ turn, turnState }) => {
-      const stalls = listVisibleStalls(turnState, propertiesById[turn.propertyId], now);
-      return stalls.map((stall) => ({ ...stall, turn }));
-    }),
+  [selectBoardEntries, selectStallLister],
+  (entries, listStalls) => entries.flatMap(({ turnState }) => listStalls(turnState)),
 );
 
 function groupByVendorId(assignments) {
