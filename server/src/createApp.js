@@ -4,9 +4,9 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { ApiError } from './http/ApiError.js';
+import { createErrorHandler } from './http/createErrorHandler.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { createRouter } from './http/createRouter.js';
-import { handleError } from './http/handleError.js';
 import { ROUTES } from './routes.js';
 
 // Most bytes of a sync response are random ids, so higher levels cost time and save little.
@@ -38,6 +38,6 @@ export function createApp(services) {
       .use(express.json({ limit: LIMITS.pushBytes }))
       .use(createRouter(ROUTES, services))
       .use(rejectUnknownRoute)
-      .use(handleError)
+      .use(createErrorHandler(services.logger))
   );
 }

@@ -29,14 +29,16 @@ function getStatement(sql) {
  * @param {Record<string, unknown>} parameters
  * @returns {Promise<object[]>} The result rows.
  */
-export async function runPrepared({ client }, sql, parameters) {
+export async function runPrepared(database, sql, parameters) {
+  if (database.isTransaction && database.isCompleted())
+    throw new Error('The transaction has already been committed or rolled back');
   const { name, text, parameterNames } = getStatement(sql);
   const values = parameterNames.map((parameterName) => parameters[parameterName]);
-  const connection = await client.acquireConnection();
+  const connection = await database.client.acquireConnection();
   try {
     const { rows } = await connection.query({ name, text, values });
     return rows;
   } finally {
-    await client.releaseConnection(connection);
+    await database.client.releaseConnection(connection);
   }
 }

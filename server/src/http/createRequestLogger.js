@@ -4,23 +4,23 @@ function getLogLevel(request, response) {
   return isPoll && response.statusCode === 200 ? 'debug' : 'info';
 }
 
-/**
- * Returns middleware that logs one line for each request, with `response.locals.error` if it is set.
- * It logs the route pattern instead of the URL and headers, which can hold tokens.
- */
+/** Names a request by its route pattern, because its URL and headers can hold tokens. */
+export function describeRequest(request) {
+  return { method: request.method, route: request.route?.path };
+}
+
+/** Returns middleware that logs one line for each request. */
 export function createRequestLogger(logger) {
   return (request, response, next) => {
     const startTime = Date.now();
     response.on('close', () => {
-      const fields = {
-        method: request.method,
-        route: request.route?.path,
-        statusCode: response.statusCode,
-        durationMs: Date.now() - startTime,
-        err: response.locals.error,
-      };
-      const message = response.writableEnded ? 'Request completed' : 'Request aborted';
-      logger[getLogLevel(request, response)](fields, message);
+      const fields = { ...describeRequest(request), durationMs: Date.now() - startTime };
+      if (response.writableEnded) {
+        const level = getLogLevel(request, response);
+        logger[level]({ ...fields, statusCode: response.statusCode }, 'Request completed');
+      } else {
+        logger.info(fields, 'Request aborted');
+      }
     });
     next();
   };

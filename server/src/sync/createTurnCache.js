@@ -24,7 +24,7 @@ export function selectRevisions(
   ) as "revisionsByTurnId"`;
 }
 
-const STORED_ROWS = { includesFieldWrites: true };
+const STORED_ROW_OPTIONS = { includesFieldWrites: true };
 const UNCACHED_ROW_CONDITION = `
   turn_id = any($turnIds) and version > coalesce((base.versions ->> turn_id)::bigint, -1)`;
 
@@ -38,8 +38,8 @@ const READ_TURNS_SQL = `
       and commit_id::text = split_part(revision, '/', 2)
   )
   select base.versions as "baseVersionsByTurnId", ${selectRevisions()},
-    ${selectCollection('turns', 'id = any($turnIds)', STORED_ROWS)},
-    ${TURN_CHILD_COLLECTIONS.map((name) => selectCollection(name, UNCACHED_ROW_CONDITION, STORED_ROWS))}
+    ${selectCollection('turns', 'id = any($turnIds)', STORED_ROW_OPTIONS)},
+    ${TURN_CHILD_COLLECTIONS.map((name) => selectCollection(name, UNCACHED_ROW_CONDITION, STORED_ROW_OPTIONS))}
   from base`;
 
 function countRows({ turnState }) {
@@ -49,7 +49,8 @@ function countRows({ turnState }) {
 /**
  * Keeps recently used turns in memory, because every phone that sees a turn pulls all its rows after
  * each change. An entry is used only while PostgreSQL reports its revision, so processes that share
- * a database need no coordination.
+ * a database need no coordination. A write must therefore set `version` on both the child row and
+ * its turn, and must never delete a child row.
  */
 export function createTurnCache() {
   const entriesByKey = new LRUCache({ maxSize: MAX_ROW_COUNT, sizeCalculation: countRows });
@@ -63,17 +64,17 @@ export function createTurnCache() {
   /** Returns the current entry of each turn. Only the rows that its cached entry lacks are read. */
   async function readEntries(database, workspaceId, turnIds) {
     const cachedEntries = turnIds.map((turnId) => entriesByKey.get(`${workspaceId}/${turnId}`));
-    const [rows] = await runPrepared(database, READ_TURNS_SQL, {
+    const [row] = await runPrepared(database, READ_TURNS_SQL, {
       workspaceId,
       turnIds,
       cachedRevisions: cachedEntries.map((entry) => entry?.revision),
     });
-    return groupChangesByTurn(rows).map(({ turn, ...childRows }) => {
-      const baseState = Object.hasOwn(rows.baseVersionsByTurnId, turn.id)
+    return groupChangesByTurn(row).map(({ turn, ...childRows }) => {
+      const baseState = Object.hasOwn(row.baseVersionsByTurnId, turn.id)
         ? cachedEntries[turnIds.indexOf(turn.id)].turnState
         : undefined;
       return {
-        revision: rows.revisionsByTurnId[turn.id],
+        revision: row.revisionsByTurnId[turn.id],
         turnState: mergeTurnChanges(baseState, { turns: [turn], ...childRows }),
       };
     });
@@ -84,8 +85,8 @@ export function createTurnCache() {
    * @param {import('knex').Knex} database A Knex instance or transaction.
    * @param {string} workspaceId
    * @param {Record<string, string>} revisionsByTurnId The value of `selectRevisions`.
-   * @returns {Promise<Map<string, object>|null>} By turn id, or `null` when a turn has changed since
-   *   its revision was read. That cannot happen under the workspace's lock or within one snapshot.
+   * @returns {Promise<Map<string, object>|null>} By turn id, or `null` when a revision is no longer
+   *   current: the turn has changed, or the clean-up job has deleted its commit.
    */
   async function loadTurns(database, workspaceId, revisionsByTurnId) {
     const turnStatesById = new Map();

@@ -19,8 +19,9 @@ export function getScopeHash(member) {
   return hash('sha1', getScopeKey(member), 'base64url');
 }
 
-export function encodeCursor(cursor) {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+/** Equal cursors have equal text. */
+export function encodeCursor({ version, commitId, scopeHash, page }) {
+  return Buffer.from(JSON.stringify({ version, commitId, scopeHash, page })).toString('base64url');
 }
 
 /** Returns the cursor that `text` encodes, or `null` when it is malformed. */

@@ -1,6 +1,7 @@
 import { TURN_CHILD_COLLECTIONS } from '@keyturn/domain';
 
 const COMMA = Buffer.from(',');
+const textEncoder = new TextEncoder();
 
 // A cached turn is sent many times, and most of its collections outlast a change to the turn.
 const bytesByRows = new WeakMap();
@@ -13,7 +14,8 @@ function omitFieldWrites({ fieldWrites: _fieldWrites, ...row }) {
 function encodeRows(rows) {
   if (!bytesByRows.has(rows)) {
     const json = JSON.stringify('fieldWrites' in rows[0] ? rows.map(omitFieldWrites) : rows);
-    bytesByRows.set(rows, Buffer.from(json).subarray(1, -1));
+    // A small result of Buffer.from would keep a whole slab of the buffer pool alive.
+    bytesByRows.set(rows, textEncoder.encode(json).subarray(1, -1));
   }
   return bytesByRows.get(rows);
 }

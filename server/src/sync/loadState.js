@@ -58,8 +58,8 @@ const LOAD_EDITOR_STATE_SQL = buildStatement([...COMMON_COLUMNS, ...EDITOR_COLUM
  * Loads the rows that domain functions read.
  * @param {{database: import('knex').Knex, turnCache: object}} services `database` can be a transaction.
  * @param {StateRequest} request
- * @returns {Promise<LoadedState|null>} `null` when the workspace does not exist or a turn changed
- *   during the call. Neither can happen under the workspace's lock.
+ * @returns {Promise<LoadedState|null>} `null` when the workspace does not exist, or the revision of
+ *   a turn changed during the call.
  */
 export async function loadState({ database, turnCache }, request) {
   const { workspaceId, editorId } = request;

@@ -52,7 +52,15 @@ async function attemptUnitOfWork(services, request, collectChanges) {
 export async function runUnitOfWork(services, request, collectChanges) {
   const unitOfWork = await attemptUnitOfWork(services, request, collectChanges);
   if (unitOfWork) return unitOfWork;
-  return writeWorkspace(services.database, request.workspaceId, (transaction) =>
-    attemptUnitOfWork({ ...services, database: transaction }, request, collectChanges),
-  );
+
+  // Taking the lock increments the version, and so does the write. A version may have no rows.
+  return writeWorkspace(services.database, request.workspaceId, async (database) => {
+    const lockedUnitOfWork = await attemptUnitOfWork(
+      { ...services, database },
+      request,
+      collectChanges,
+    );
+    if (lockedUnitOfWork) return lockedUnitOfWork;
+    throw new Error(`A commit of workspace ${request.workspaceId} was deleted while it was read`);
+  });
 }

@@ -1,5 +1,6 @@
 import { DomainError } from '@keyturn/domain';
 import { ApiError, describeError, getHttpStatus } from './ApiError.js';
+import { describeRequest } from './createRequestLogger.js';
 
 function convertError(error) {
   if (error instanceof ApiError || error instanceof DomainError) return error;
@@ -18,13 +19,16 @@ function convertError(error) {
   return new ApiError('internal_error', 'The server failed to process the request');
 }
 
-/** Express error middleware that responds with `{error: {code, message, details}}`. */
-export function handleError(error, _request, response, next) {
-  if (response.headersSent) return next(error);
-  const apiError = convertError(error);
-  if (apiError.code === 'internal_error') response.locals.error = error;
-  if (apiError.code === 'rate_limited') {
-    response.set('Retry-After', String(apiError.details.retryAfterSeconds));
-  }
-  return response.status(getHttpStatus(apiError.code)).json({ error: describeError(apiError) });
+/** Returns Express error middleware that responds with `{error: {code, message, details}}`. */
+export function createErrorHandler(logger) {
+  return (error, request, response, next) => {
+    if (response.headersSent) return next(error);
+    const apiError = convertError(error);
+    if (apiError.code === 'internal_error')
+      logger.error({ ...describeRequest(request), err: error }, 'Request failed');
+    if (apiError.code === 'rate_limited') {
+      response.set('Retry-After', String(apiError.details.retryAfterSeconds));
+    }
+    return response.status(getHttpStatus(apiError.code)).json({ error: describeError(apiError) });
+  };
 }
