@@ -51,3 +51,4 @@ export * from './TextBox';
 export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
+export * from './useScaledWindowWidth';

@@ -1,5 +1,7 @@
 import { getNextInspectionStep } from '@keyturn/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
 import { Button } from '../common';
 import { useOpenInspection } from './useOpenInspection';
 import { useStartInspection } from './useStartInspection';
@@ -36,9 +38,15 @@ export function StartInspectionButton({ turnState, variant }) {
         variant={variant}
         icon={ICONS_BY_STEP[step]}
         label={t(`inspections:steps.${step}`)}
+        style={styles.button}
         onPress={runStep}
       />
       {emptyTemplateSheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With the default padding, the longest step label wraps beside the add button at 320 pt.
+  button: { paddingHorizontal: SPACING.small },
+});

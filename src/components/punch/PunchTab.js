@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { buildAreaSections } from '../checklists/buildAreaSections';
 import { EmptyState, Notice, ScreenBody, SectionedList } from '../common';
+import { TabActions } from '../turns/TabActions';
 import { AddPunchItemSheet } from './AddPunchItemSheet';
 import { DonePunchItemRow } from './DonePunchItemRow';
 import { OpenPunchItemRow } from './OpenPunchItemRow';
-import { PunchActions } from './PunchActions';
 import { PunchItemSheet } from './PunchItemSheet';
 import { RemovePunchItemSheet } from './RemovePunchItemSheet';
 import { ResumedEvidenceSheet } from './ResumedEvidenceSheet';
@@ -53,7 +53,12 @@ export function PunchTab({ turnState, primaryAction }) {
   }
 
   const actions = canWork ? (
-    <PunchActions primaryAction={primaryAction} onAddItem={() => setIsAdding(true)} />
+    <TabActions
+      addLabel={t('punch:add.button')}
+      addAccessibilityLabel={t('punch:add.title')}
+      primaryAction={primaryAction}
+      onAdd={() => setIsAdding(true)}
+    />
   ) : (
     primaryAction
   );

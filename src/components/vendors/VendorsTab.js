@@ -7,16 +7,8 @@ import { useWritePermission } from '../../hooks/usePermission';
 import { selectNow } from '../../store/slices/clockSlice';
 import { listAssignments, listUnassignedTrades } from '../../store/slices/vendorSelectors';
 import { selectPropertiesById } from '../../store/slices/workspaceSelectors';
-import {
-  Button,
-  EmptyState,
-  ListRow,
-  RowGroup,
-  ScreenBody,
-  ScrollContent,
-  Section,
-  Text,
-} from '../common';
+import { EmptyState, ListRow, RowGroup, ScreenBody, ScrollContent, Section, Text } from '../common';
+import { TabActions } from '../turns/TabActions';
 import { AssignmentCard } from './AssignmentCard';
 import { AssignVendorSheet } from './AssignVendorSheet';
 
@@ -56,17 +48,12 @@ export function VendorsTab({ turnState, primaryAction }) {
   const assignments = listAssignments(turnState);
   const stalls = listVisibleStalls(turnState, property, now);
   const managerActions = (
-    <>
-      <Button
-        isCompact={Boolean(primaryAction)}
-        variant="secondary"
-        icon="add"
-        label={t('vendors:fields.vendor')}
-        accessibilityLabel={t('vendors:assign.title')}
-        onPress={() => setNewAssignment({ trade: null })}
-      />
-      {primaryAction}
-    </>
+    <TabActions
+      addLabel={t('vendors:fields.vendor')}
+      addAccessibilityLabel={t('vendors:assign.title')}
+      primaryAction={primaryAction}
+      onAdd={() => setNewAssignment({ trade: null })}
+    />
   );
 
   return (
