@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { RADII, SPACING, useTheme } from '../../theme';
-import { Avatar, Card, Icon, Text } from '../common';
+import { Avatar, Card, Icon, Text, useScaledWindowWidth } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { useAuthor } from './useAuthor';
 
-/** Two tiles share a row, in which larger text would break inside words. */
-const MAX_TILE_FONT_SCALE = 1.4;
+/** Below this scaled window width, the text of two date tiles in one row breaks inside words. */
+const MIN_ROW_LAYOUT_WIDTH = 300;
 
 /** Returns "3 more days requested", counted from the turn's current ready date. */
 export function describeRequest(t, turn, request) {
@@ -16,15 +16,15 @@ export function describeRequest(t, turn, request) {
   return t('extensions:daysRequested', { count: Math.max(dayCount, 0) });
 }
 
-function DateTile({ label, date, tone }) {
+function DateTile({ label, date, tone, style }) {
   const { tones } = useTheme();
   const { formatDate } = useFormat();
   return (
-    <View accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
-      <Text variant="secondary" color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+    <View accessible style={[styles.tile, { backgroundColor: tones[tone].tint }, style]}>
+      <Text variant="secondary" color={tone}>
         {label}
       </Text>
-      <Text variant="heading" color={tone} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+      <Text variant="heading" color={tone}>
         {formatDate(date)}
       </Text>
     </View>
@@ -58,18 +58,32 @@ function Escalation({ request }) {
 export function OpenRequestCard({ turn, request }) {
   const { t } = useTranslation();
   const { name, byline } = useAuthor(request.requestedBy, request.requestedAt);
+  const isStacked = useScaledWindowWidth() < MIN_ROW_LAYOUT_WIDTH;
+  const cellStyle = !isStacked && styles.growing;
   return (
     <Card>
-      <View style={styles.row}>
-        <Text role="heading" variant="bodyStrong" style={styles.growing}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <Text role="heading" variant="bodyStrong" style={cellStyle}>
           {describeRequest(t, turn, request)}
         </Text>
         <RequestStatusBadge status={request.status} />
       </View>
-      <View style={styles.row}>
-        <DateTile label={t('extensions:currentDate')} date={turn.readyDate} tone="neutral" />
-        <Icon name="arrow-forward" size={20} />
-        <DateTile label={t('extensions:proposedDate')} date={request.proposedDate} tone="info" />
+      <View style={isStacked ? styles.stack : styles.row}>
+        <DateTile
+          label={t('extensions:currentDate')}
+          date={turn.readyDate}
+          tone="neutral"
+          style={cellStyle}
+        />
+        <View style={styles.arrow}>
+          <Icon name={isStacked ? 'arrow-down' : 'arrow-forward'} size={20} />
+        </View>
+        <DateTile
+          label={t('extensions:proposedDate')}
+          date={request.proposedDate}
+          tone="info"
+          style={cellStyle}
+        />
       </View>
       <Text>{request.reason}</Text>
       <Author name={name} text={byline} />
@@ -80,7 +94,9 @@ export function OpenRequestCard({ turn, request }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  stack: { alignItems: 'flex-start', gap: SPACING.small },
+  arrow: { alignSelf: 'center' },
   growing: { flex: 1 },
-  tile: { flex: 1, alignSelf: 'stretch', padding: SPACING.medium, borderRadius: RADII.iconSquare },
+  tile: { alignSelf: 'stretch', padding: SPACING.medium, borderRadius: RADII.iconSquare },
   escalation: { gap: SPACING.medium, paddingTop: SPACING.medium, borderTopWidth: 1 },
 });
