@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** At a larger scale, a root title is truncated beside three icon buttons at 320 pt. */
+const MAX_ROOT_TITLE_FONT_SCALE = 1.25;
 
 /**
  * @param {object} props
@@ -20,18 +23,17 @@ export function ScreenHeader({ title, subtitle, isRoot = false, onSubtitlePress,
   const navigation = useNavigation();
   const titles = (
     <>
-      <Text role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={1}>
+      <Text
+        role="heading"
+        variant={isRoot ? 'title' : 'heading'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isRoot ? MAX_ROOT_TITLE_FONT_SCALE : MAX_PINNED_FONT_SCALE}
+      >
         {title}
       </Text>
       {Boolean(subtitle) && (
         <View style={styles.subtitleRow}>
-          <Text
-            variant="secondary"
-            color="mutedText"
-            numberOfLines={1}
-
-            style={styles.subtitle}
-          >
+          <Text variant="secondary" color="mutedText" numberOfLines={2} style={styles.subtitle}>
             {subtitle}
           </Text>
           {onSubtitlePress && <Icon name="chevron-down" size={14} color="mutedText" />}

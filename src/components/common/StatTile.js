@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -6,16 +6,23 @@ import { Touchable } from './Touchable';
 
 /** Three tiles share a row, in which larger text would break inside words. */
 const MAX_TILE_FONT_SCALE = 1.4;
+/** The width that fits the longest word of a label at font scale 1. Narrower tiles wrap. */
+const MIN_TILE_WIDTH = 78;
 
 /** A tappable tinted figure. Passing `isSelected` makes it a toggle. */
 export function StatTile({ value, label, icon, tone, isSelected, onPress }) {
   const { tint, text } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_TILE_FONT_SCALE);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       label={`${label}: ${value}`}
       aria-checked={isSelected}
-      style={[styles.tile, { backgroundColor: tint, borderColor: isSelected ? text : tint }]}
+      style={[
+        styles.tile,
+        { minWidth, backgroundColor: tint, borderColor: isSelected ? text : tint },
+      ]}
       onPress={onPress}
     >
       <View style={styles.valueRow}>
@@ -41,7 +48,7 @@ export function StatTileRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.small },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   tile: {
     flex: 1,
     paddingHorizontal: 10,
