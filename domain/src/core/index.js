@@ -1,5 +1,6 @@
 export * from './checklists.js';
 export * from './compareStrings.js';
+export * from './concatLists.js';
 export * from './dates.js';
 export * from './DomainError.js';
 export * from './enums.js';

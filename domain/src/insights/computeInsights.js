@@ -49,22 +49,17 @@ function summarizeExtensions(results) {
 
 /** Only a completed job with a scheduled date counts. The vendor with most late jobs is first. */
 function listLateVendors(results) {
-  const jobs = results
-    .flatMap((result) =>
-      result.turn.outcome.vendorJobs.map(({ vendorId, trade, daysLate }) => ({
-        vendorId,
-        trade,
-        daysLate,
-        result,
-      })),
-    )
-    .filter(({ daysLate }) => daysLate !== null);
-  return [...groupBy(jobs, ({ vendorId }) => vendorId)]
-    .map(([vendorId, vendorJobs]) => ({
-      vendorId,
-      jobCount: vendorJobs.length,
-      lateJobs: vendorJobs.filter(({ daysLate }) => daysLate > 0),
-    }))
+  const vendorsById = new Map();
+  for (const result of results) {
+    for (const { vendorId, trade, daysLate } of result.turn.outcome.vendorJobs) {
+      if (!vendorsById.has(vendorId))
+        vendorsById.set(vendorId, { vendorId, jobCount: 0, lateJobs: [] });
+      const vendor = vendorsById.get(vendorId);
+      if (daysLate !== null) vendor.jobCount += 1;
+      if (daysLate > 0) vendor.lateJobs.push({ trade, daysLate, result });
+    }
+  }
+  return [...vendorsById.values()]
     .filter(({ lateJobs }) => lateJobs.length > 0)
     .sort((a, b) => b.lateJobs.length - a.lateJobs.length || a.jobCount - b.jobCount);
 }

@@ -41,11 +41,14 @@ function getEarliestStallCause(assignment, property) {
  */
 export function listVisibleStalls(turnState, property, now) {
   if (isTurnClosed(turnState.turn)) return [];
-  return turnState.vendorAssignments.flatMap((assignment) => {
-    const cause = getStallCause(assignment, property, now);
-    if (!cause && !assignment.stalled) return [];
-    return [{ assignment, cause: cause ?? getEarliestStallCause(assignment, property) }];
-  });
+  return turnState.vendorAssignments
+    .map((assignment) => ({
+      assignment,
+      cause:
+        getStallCause(assignment, property, now) ??
+        (assignment.stalled ? getEarliestStallCause(assignment, property) : null),
+    }))
+    .filter((stall) => stall.cause !== null);
 }
 
 function flagStall(turn, { assignment, cause }, workspaceState, now) {

@@ -1,4 +1,10 @@
-import { compareStrings, excludeDeleted, getUnitSortKey, groupBy } from '@keyturn/domain';
+import {
+  compareStrings,
+  concatLists,
+  excludeDeleted,
+  getUnitSortKey,
+  groupBy,
+} from '@keyturn/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectTurnStates } from './turnSelectors';
 import { selectStalls } from './vendorSelectors';
@@ -67,11 +73,11 @@ function hasCurrentEvents({ phase, moveInDate }, today) {
 
 /** Returns the current events of all turns, ordered by unit. */
 function listScheduleEvents(turnStates, todayByPropertyId) {
-  return turnStates
+  const eventLists = turnStates
     .filter(({ turn }) => hasCurrentEvents(turn, todayByPropertyId[turn.propertyId]))
     .map((turnState) => listCurrentEvents(turnState, todayByPropertyId[turnState.turn.propertyId]))
-    .sort((a, b) => compareStrings(a[0].unitSortKey, b[0].unitSortKey))
-    .flat();
+    .sort((a, b) => compareStrings(a[0].unitSortKey, b[0].unitSortKey));
+  return concatLists(eventLists);
 }
 
 function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
@@ -87,7 +93,7 @@ function groupByDay(events) {
   const eventsByDate = groupBy(events, ({ date }) => date);
   return [...eventsByDate.keys()].sort().map((date) => {
     const eventsByType = groupBy(eventsByDate.get(date), ({ type }) => type);
-    return { date, events: [].concat(...EVENT_TYPES.map((type) => eventsByType.get(type) ?? [])) };
+    return { date, events: concatLists(EVENT_TYPES.map((type) => eventsByType.get(type) ?? [])) };
   });
 }
 
@@ -102,7 +108,7 @@ export function buildAgenda(events, filter) {
   const days = groupByDay(matchingEvents.filter(({ isOverdue }) => !isOverdue));
   const overdueDays = groupByDay(matchingEvents.filter(({ isOverdue }) => isOverdue));
   if (overdueDays.length === 0) return days;
-  return [{ date: null, events: [].concat(...overdueDays.map((day) => day.events)) }, ...days];
+  return [{ date: null, events: concatLists(overdueDays.map((day) => day.events)) }, ...days];
 }
 
 export const selectScheduleEvents = createSelector(

@@ -1,5 +1,6 @@
 import {
   compareUnits,
+  concatLists,
   excludeDeleted,
   groupBy,
   isTurnClosed,
@@ -55,7 +56,7 @@ const selectStallLister = createSelector(
 /** The stalls of all active turns in the Board's order, as `{turn, assignment, cause}`. */
 export const selectStalls = createSelector(
   [selectBoardEntries, selectStallLister],
-  (entries, listStalls) => entries.flatMap(({ turnState }) => listStalls(turnState)),
+  (entries, listStalls) => concatLists(entries.map(({ turnState }) => listStalls(turnState))),
 );
 
 function groupByVendorId(assignments) {
