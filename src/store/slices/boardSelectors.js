@@ -7,13 +7,12 @@ import {
   isMoveInAtRisk,
   isTurnClosed,
 } from '@keyturn/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { matchesUnitQuery } from '../../services/turns/unitLabels';
-import { selectProjection, selectTurnStates } from './turnSelectors';
-import { selectTodayByPropertyId } from './workspaceSelectors';
+import { createTurnListSelector } from './createTurnListSelector';
+import { selectTurnStates } from './turnSelectors';
 
-/** An entry keeps its identity until its turn or the date changes, so other cards do not render again. */
-const getBoardEntry = weakMapMemoize((turnState, today) => {
+function createBoardEntry(turnState, today) {
   const { turn } = turnState;
   const daysToReady = getDaysToReady(turn, today);
   return {
@@ -28,7 +27,7 @@ const getBoardEntry = weakMapMemoize((turnState, today) => {
     unitKey: getUnitKey(turn),
     sortKey: `${getUnitSortKey(turn.unit)}\t${turn.id}`,
   };
-});
+}
 
 function compareEntries(a, b) {
   return (
@@ -38,33 +37,12 @@ function compareEntries(a, b) {
   );
 }
 
-/** Returns an entry for each active turn whose property, and so its current date, is known. */
-function listEntries(turnStatesById, todayByPropertyId) {
-  return [...turnStatesById.values()]
-    .filter(({ turn }) => !isTurnClosed(turn) && turn.propertyId in todayByPropertyId)
-    .map((turnState) => getBoardEntry(turnState, todayByPropertyId[turnState.turn.propertyId]));
-}
-
-/** Changes only with a pull, so an action neither reads closed turns nor sorts the Board from scratch. */
-const selectConfirmedEntries = createSelector(
-  [(state) => selectProjection(state).confirmedTurnStates, selectTodayByPropertyId],
-  (turnStatesById, todayByPropertyId) =>
-    listEntries(turnStatesById, todayByPropertyId).sort(compareEntries),
-);
-
 /** The active turns: move-in at risk first, then fewest days to ready, then by unit. */
-export const selectBoardEntries = createSelector(
-  [
-    selectConfirmedEntries,
-    (state) => selectProjection(state).pendingTurnStates,
-    selectTodayByPropertyId,
-  ],
-  (confirmedEntries, pendingTurnStates, todayByPropertyId) =>
-    confirmedEntries
-      .filter(({ id }) => !pendingTurnStates.has(id))
-      .concat(listEntries(pendingTurnStates, todayByPropertyId))
-      .sort(compareEntries),
-);
+export const selectBoardEntries = createTurnListSelector({
+  isListed: (turn) => !isTurnClosed(turn),
+  createEntry: createBoardEntry,
+  compareEntries,
+});
 
 /** The `unitKey` of each unit that has more than one active turn. */
 export const selectDuplicateUnitKeys = createSelector([selectBoardEntries], (entries) => {

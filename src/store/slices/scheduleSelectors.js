@@ -5,10 +5,9 @@ import {
   getUnitSortKey,
   groupBy,
 } from '@keyturn/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { selectTurnStates } from './turnSelectors';
+import { createSelector } from '@reduxjs/toolkit';
+import { createTurnListSelector } from './createTurnListSelector';
 import { selectStalls } from './vendorSelectors';
-import { selectTodayByPropertyId } from './workspaceSelectors';
 
 /**
  * @typedef {object} ScheduleEvent
@@ -18,7 +17,6 @@ import { selectTodayByPropertyId } from './workspaceSelectors';
  * @property {object} turn
  * @property {object} [assignment] For a vendor visit.
  * @property {boolean} isOverdue
- * @property {string} unitSortKey
  */
 
 /** The order of events within one day. */
@@ -45,13 +43,9 @@ function isUnfinishedWork({ type, assignment }) {
   return type === 'ready' || (type === 'vendorVisit' && assignment.status !== 'completed');
 }
 
-/**
- * Returns a turn's events from `today` onward, and its earlier work that is unfinished.
- * @type {(turnState: object, today: string) => ScheduleEvent[]}
- */
-const listCurrentEvents = weakMapMemoize((turnState, today) => {
+/** @returns {ScheduleEvent[]} A turn's events from `today` onward, and its earlier unfinished work. */
+function listCurrentEvents(turnState, today) {
   const { turn } = turnState;
-  const unitSortKey = getUnitSortKey(turn.unit);
   return listTurnEvents(turnState)
     .filter((event) => event.date && (event.date >= today || isUnfinishedWork(event)))
     .map(({ type, date, assignment }) => ({
@@ -61,23 +55,11 @@ const listCurrentEvents = weakMapMemoize((turnState, today) => {
       turn,
       assignment,
       isOverdue: date < today,
-      unitSortKey,
     }));
-});
-
-/** An active turn always has its ready date; a ready turn has only its move-in. */
-function hasCurrentEvents({ phase, moveInDate }, today) {
-  if (!today || phase === 'cancelled') return false;
-  return phase !== 'ready' || (Boolean(moveInDate) && moveInDate >= today);
 }
 
-/** Returns the current events of all turns, ordered by unit. */
-function listScheduleEvents(turnStates, todayByPropertyId) {
-  const eventLists = turnStates
-    .filter(({ turn }) => hasCurrentEvents(turn, todayByPropertyId[turn.propertyId]))
-    .map((turnState) => listCurrentEvents(turnState, todayByPropertyId[turnState.turn.propertyId]))
-    .sort((a, b) => compareStrings(a[0].unitSortKey, b[0].unitSortKey));
-  return concatLists(eventLists);
+function hasCurrentEvents({ phase, moveInDate }, today) {
+  return phase === 'ready' ? Boolean(moveInDate) && moveInDate >= today : phase !== 'cancelled';
 }
 
 function matchesFilter({ turn, assignment }, { propertyId, techId, vendorId }) {
@@ -111,9 +93,19 @@ export function buildAgenda(events, filter) {
   return [{ date: null, events: concatLists(overdueDays.map((day) => day.events)) }, ...days];
 }
 
-export const selectScheduleEvents = createSelector(
-  [selectTurnStates, selectTodayByPropertyId],
-  listScheduleEvents,
+const selectScheduleEntries = createTurnListSelector({
+  isListed: hasCurrentEvents,
+  createEntry: (turnState, today) => ({
+    id: turnState.turn.id,
+    sortKey: getUnitSortKey(turnState.turn.unit),
+    events: listCurrentEvents(turnState, today),
+  }),
+  compareEntries: (a, b) => compareStrings(a.sortKey, b.sortKey),
+});
+
+/** The current events of all turns, ordered by unit. */
+export const selectScheduleEvents = createSelector([selectScheduleEntries], (entries) =>
+  concatLists(entries.map(({ events }) => events)),
 );
 
 export const selectStalledAssignmentIds = createSelector(

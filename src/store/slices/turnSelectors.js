@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getTurnState, listTurnStates } from '../../services/sync/projection';
 import { selectIsReadOnly, selectMember } from './workspaceSelectors';
 
-export const selectProjection = (state) => state.replica.projection;
+const selectProjection = (state) => state.replica.projection;
 
 /** Returns one turn with all its rows, or `undefined`. The cost is independent of the number of turns. */
 export const selectTurnState = (state, turnId) => getTurnState(selectProjection(state), turnId);
