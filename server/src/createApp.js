@@ -1,6 +1,4 @@
-import { constants as zlibConstants } from 'node:zlib';
 import { LIMITS } from '@keyturn/domain';
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { ApiError } from './http/ApiError.js';
@@ -8,12 +6,6 @@ import { createErrorHandler } from './http/createErrorHandler.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { createRouter } from './http/createRouter.js';
 import { ROUTES } from './routes.js';
-
-// Most bytes of a sync response are random ids, so higher levels cost time and save little.
-const COMPRESSION_OPTIONS = {
-  level: zlibConstants.Z_BEST_SPEED,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
 
 function rejectUnknownRoute(request) {
   throw new ApiError('not_found', `No ${request.method} route matches the path`);
@@ -34,7 +26,6 @@ export function createApp(services) {
       .use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions())
       // The other headers concern pages only, and would double the size of a poll.
       .use('/invites', helmet())
-      .use(compression(COMPRESSION_OPTIONS))
       .use(express.json({ limit: LIMITS.pushBytes }))
       .use(createRouter(ROUTES, services))
       .use(rejectUnknownRoute)

@@ -4,6 +4,7 @@ import { assertSubscribed, authenticateRequest } from '../auth/authenticateReque
 import { isReviewDue, reviewSubscription } from '../billing/reviewSubscription.js';
 import { parseInput } from './parseInput.js';
 import { receiveUpload } from './receiveUpload.js';
+import { sendJson } from './sendJson.js';
 
 /**
  * @typedef {object} Route One definition serves request validation and the OpenAPI document.
@@ -41,12 +42,6 @@ async function authorizeRequest(route, request, services) {
   if (route.permission) assertPermission(auth.member, route.permission);
   if (route.requiresSubscription) assertSubscribed(auth.workspace);
   return auth;
-}
-
-function sendJson(response, result) {
-  response.setHeader('Cache-Control', 'no-store');
-  response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.end(Buffer.isBuffer(result) ? result : JSON.stringify(result));
 }
 
 function createHandler(route, services) {

@@ -218,3 +218,11 @@ describe('a reset', () => {
     expect(await team.tech.pullChanges(cursor)).toMatchObject({ requiresReset: false });
   });
 });
+
+it('compresses a page that holds rows', async () => {
+  await team.createTurn();
+
+  const response = await manager.request.get('/sync').set('Accept-Encoding', 'gzip');
+
+  expect(response.headers['content-encoding']).toBe('gzip');
+});
