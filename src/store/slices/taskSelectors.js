@@ -6,23 +6,22 @@ import {
   listOpenPunchItems,
   listReadyBlockers,
 } from '@keyturn/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectBoardEntries } from './boardSelectors';
 import { selectOpenJobs, selectStalls } from './vendorSelectors';
 import { selectMember, selectMembersById } from './workspaceSelectors';
 
 // Every list in this module keeps the Board's order: most urgent first.
 
-const selectVacantTurnStates = createSelector([selectBoardEntries], (entries) =>
-  entries
-    .filter(({ turn, today }) => !isUnitOccupied(turn, today))
-    .map(({ turnState }) => turnState),
+const selectVacantEntries = createSelector([selectBoardEntries], (entries) =>
+  entries.filter(({ turn, today }) => !isUnitOccupied(turn, today)),
 );
 
 /** The vacant turns that are assigned to the signed-in Tech. */
 export const selectTechTurnStates = createSelector(
-  [selectVacantTurnStates, selectMember],
-  (turnStates, member) => turnStates.filter(({ turn }) => turn.techId === member.id),
+  [selectVacantEntries, selectMember],
+  (entries, member) =>
+    entries.filter(({ turn }) => turn.techId === member.id).map(({ turnState }) => turnState),
 );
 
 /** The number of a Tech's open punch items, and of the units that have any. */
@@ -61,12 +60,14 @@ const selectUnassignedTasks = createSelector(
       .map(({ turn }) => ({ id: `${turn.id}:unassigned`, type: 'unassigned', turn })),
 );
 
-/** Memoized by `turnState`, so a change to one turn does not check the others again. */
-const isUnblocked = weakMapMemoize((turnState) => listReadyBlockers(turnState).length === 0);
+/** Most turns have open punch items, which their entry's `progress` shows without reading any row. */
+function isUnblocked({ progress, turnState }) {
+  return progress.doneCount === progress.itemCount && listReadyBlockers(turnState).length === 0;
+}
 
-const selectUnblockedTasks = createSelector([selectVacantTurnStates], (turnStates) =>
-  turnStates
-    .filter((turnState) => isUnblocked(turnState))
+const selectUnblockedTasks = createSelector([selectVacantEntries], (entries) =>
+  entries
+    .filter(isUnblocked)
     .map(({ turn }) => ({ id: `${turn.id}:unblocked`, type: 'unblocked', turn })),
 );
 
